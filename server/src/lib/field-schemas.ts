@@ -1,0 +1,44 @@
+import { z } from 'zod';
+
+const MIN_DATE = '1970-01-01';
+const END_DATE = '3000-01-01';
+const DATE_RANGE_MESSAGE = `Must be on or after ${MIN_DATE} and before ${END_DATE}`;
+
+function isInDateRange(isoString: string): boolean {
+  return isoString >= MIN_DATE && isoString < END_DATE;
+}
+
+/** PostgreSQL stores neither NUL nor a lone surrogate in text and JSON columns. */
+function isStorableText(text: string): boolean {
+  return !text.includes('\0') && text.isWellFormed();
+}
+
+function normalizeTimestamp(timestamp: string): string {
+  const hasMillisecondPrecision = timestamp.at(-5) === '.';
+  return hasMillisecondPrecision ? timestamp : new Date(timestamp).toISOString();
+}
+
+/** Lowercased, as PostgreSQL returns it, so that ids compare as strings. */
+export const idSchema = z.uuid().toLowerCase();
+
+/** A calendar date, `YYYY-MM-DD`. */
+export const dateSchema = z.iso.date({ abort: true }).refine(isInDateRange, DATE_RANGE_MESSAGE);
+
+/** A UTC instant, normalized to the format of `toISOString()`, so that timestamps compare as strings. */
+export const timestampSchema = z.iso
+  .datetime({ abort: true })
+  .refine(isInDateRange, DATE_RANGE_MESSAGE)
+  .overwrite(normalizeTimestamp);
+
+export const languageSchema = z.enum(['tr', 'en']);
+export type Language = z.infer<typeof languageSchema>;
+
+/** Returns a schema for user text. With a `minLength` above 0, whitespace alone is refused too. */
+export function createTextSchema(minLength: number, maxLength: number): z.ZodString {
+  return z
+    .string()
+    .min(minLength, { abort: true })
+    .max(maxLength)
+    .refine(isStorableText, 'Must not contain NUL or a lone surrogate')
+    .refine((text) => minLength === 0 || text.trim() !== '', 'Must not be blank');
+}
