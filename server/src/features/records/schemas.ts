@@ -15,7 +15,7 @@ const answerCountFields = {
   correct: questionCountSchema,
   blankCount: questionCountSchema,
 };
-const ANSWER_COUNT_ISSUE = { path: ['correct'], message: 'correct + blankCount must not exceed solved' };
+const ANSWER_COUNT_ISSUE = { path: ['correct'], error: 'correct + blankCount must not exceed solved' };
 
 function hasConsistentAnswerCounts(counts: { solved: number; correct: number; blankCount: number }): boolean {
   return counts.correct + counts.blankCount <= counts.solved;
@@ -40,7 +40,10 @@ export const profileSchema = z
     autoStartWork: z.boolean(),
     theme: z.enum(['neon', 'playful']),
     language: languageSchema,
-    reminderTime: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/).nullable(),
+    reminderTime: z
+      .string()
+      .regex(/^([01]\d|2[0-3]):[0-5]\d$/)
+      .nullable(),
   })
   .meta({ id: 'Profile', description: 'Its id is the account id. Only its first write sets `role`.' });
 
@@ -89,7 +92,7 @@ const focusSessionSchema = z
   })
   .refine((session) => session.endedAt >= session.startedAt, {
     path: ['endedAt'],
-    message: 'endedAt must not precede startedAt',
+    error: 'endedAt must not precede startedAt',
   })
   .meta({ id: 'FocusSession' });
 
@@ -120,7 +123,7 @@ const mockExamSchema = z
   })
   .refine(({ sections }) => new Set(sections.map((section) => section.sectionKey)).size === sections.length, {
     path: ['sections'],
-    message: 'Each sectionKey must appear once',
+    error: 'Each sectionKey must appear once',
   })
   .meta({ id: 'MockExam' });
 
@@ -220,12 +223,17 @@ export const recordSchemas = {
 export const collectionNameSchema = z.object(recordSchemas).keyof().meta({ id: 'CollectionName' });
 export const COLLECTION_NAMES = collectionNameSchema.options;
 
-export const rejectionCodeSchema = z
+const rejectionCodeSchema = z
   .enum(['invalid_record', 'clock_skew', 'parent_missing', 'forbidden'])
   .meta({ id: 'RejectionCode' });
 
+export const rejectionSchema = z
+  .object({ collection: collectionNameSchema, id: z.string(), code: rejectionCodeSchema })
+  .meta({ id: 'Rejection' });
+
 export type CollectionName = keyof typeof recordSchemas;
 export type RejectionCode = z.infer<typeof rejectionCodeSchema>;
+export type Rejection = z.infer<typeof rejectionSchema>;
 
 type RecordTypes = { [Name in CollectionName]: z.infer<(typeof recordSchemas)[Name]> };
 export type RecordOf<Name extends CollectionName> = RecordTypes[Name];

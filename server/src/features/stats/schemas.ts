@@ -7,10 +7,10 @@ const MAX_RANGE_DAYS = 1100;
 
 export const dateRangeSchema = z
   .object({ from: dateSchema, to: dateSchema })
-  .refine(({ from, to }) => from <= to, { path: ['to'], message: 'Must not precede from' })
+  .refine(({ from, to }) => from <= to, { path: ['to'], error: 'Must not precede from' })
   .refine(({ from, to }) => countDaysBetween(from, to) < MAX_RANGE_DAYS, {
     path: ['to'],
-    message: `The range must cover at most ${MAX_RANGE_DAYS} days`,
+    error: `The range must cover at most ${MAX_RANGE_DAYS} days`,
   });
 
 export const dailyStatSchema = z

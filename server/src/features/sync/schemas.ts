@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { timestampSchema } from '../../lib/field-schemas.js';
-import { COLLECTION_NAMES, collectionNameSchema, recordSchemas, rejectionCodeSchema } from '../records/schemas.js';
+import { COLLECTION_NAMES, collectionNameSchema, recordSchemas, rejectionSchema } from '../records/schemas.js';
 
 export const MAX_BATCH_SIZE = 500;
 
@@ -37,9 +37,7 @@ export const syncResponseSchema = z
     hasEpochChanged: z.boolean().meta({ description: 'When true, the client uploads all of its records again.' }),
     serverTime: timestampSchema,
     changes: recordChangesSchema,
-    rejected: z.array(
-      z.object({ collection: collectionNameSchema, id: z.string(), code: rejectionCodeSchema }).meta({ id: 'Rejection' }),
-    ),
+    rejected: z.array(rejectionSchema),
   })
   .meta({ id: 'SyncResponse' });
 

@@ -1,0 +1,46 @@
+import {
+  bigint,
+  foreignKey,
+  primaryKey,
+  uniqueIndex,
+  uuid,
+  type AnyPgColumn,
+  type ExtraConfigColumn,
+  type ForeignKeyBuilder,
+  type PgColumn,
+  type PgTable,
+  type PgTableExtraConfigValue,
+} from 'drizzle-orm/pg-core';
+
+import { defineTimestampColumn } from './columns.js';
+
+/** Every column of a record table except `ownerId` and `version` is a field of the record, under the same key. */
+export const recordColumns = {
+  ownerId: uuid('owner_id').notNull(),
+  version: bigint('version', { mode: 'number' }).notNull(),
+  id: uuid('id').notNull(),
+  createdAt: defineTimestampColumn('created_at').notNull(),
+  updatedAt: defineTimestampColumn('updated_at').notNull(),
+  deletedAt: defineTimestampColumn('deleted_at'),
+};
+
+export type RecordTable = PgTable & Record<keyof typeof recordColumns, PgColumn>;
+
+type RecordConfigColumns = Record<keyof typeof recordColumns, ExtraConfigColumn>;
+
+/** Keys include the owner, so ids are private to an account and two accounts may use the same one. */
+export function defineRecordKeys(table: RecordConfigColumns): PgTableExtraConfigValue[] {
+  return [primaryKey({ columns: [table.ownerId, table.id] }), uniqueIndex().on(table.ownerId, table.version)];
+}
+
+export function defineParentKey(
+  table: RecordConfigColumns,
+  column: AnyPgColumn,
+  parent: RecordTable,
+): ForeignKeyBuilder {
+  return foreignKey({
+    name: `${column.name}_fk`,
+    columns: [table.ownerId, column],
+    foreignColumns: [parent.ownerId, parent.id],
+  }).onDelete('cascade');
+}

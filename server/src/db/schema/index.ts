@@ -1,0 +1,4 @@
+export * from './accounts.js';
+export * from './operations.js';
+export * from './records.js';
+export * from './stats.js';
