@@ -9,7 +9,7 @@ import { exemptTestAddresses, generateDevSignInCode } from './test-logins.js';
 
 const DEV_AUTH_SECRET = 'development-only-secret';
 
-export type DevEnvironment = { context: AppContext; close: () => Promise<void> };
+export type DevEnvironment = { context: AppContext; smtpUrl: string; close: () => Promise<void> };
 
 /** Builds the app's dependencies from local parts, for the dev entry and for every kind of test. */
 export async function startDevEnvironment(
@@ -30,6 +30,7 @@ export async function startDevEnvironment(
       authSecret: DEV_AUTH_SECRET,
       generateSignInCode: generateDevSignInCode,
     },
+    smtpUrl: smtpServer.url,
     async close() {
       await smtpServer.close();
       await database.$client.end();

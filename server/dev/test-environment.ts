@@ -27,6 +27,7 @@ export async function startTestEnvironment(): Promise<TestEnvironment> {
   const emails: ReceivedEmail[] = [];
   const environment = await startDevEnvironment(databaseUrl, clock, (email) => emails.push(email));
   return {
+    ...environment,
     context: { ...environment.context, rateLimiter: { consume: () => Promise.resolve() } },
     databaseUrl,
     clock,

@@ -3,7 +3,7 @@ import supertest from 'supertest';
 import type { RecordChanges } from '../../src/features/records/schemas.js';
 import type { SyncResponse } from '../../src/features/sync/schemas.js';
 
-type SyncResult = Omit<SyncResponse, 'changes'> & { changes: RecordChanges };
+export type SyncResult = Omit<SyncResponse, 'changes'> & { changes: RecordChanges };
 
 export type ApiClient = {
   /** Sends requests with the client's token. */
