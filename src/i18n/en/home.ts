@@ -1,0 +1,27 @@
+export const home = {
+  greeting: 'Hi, %{name}',
+  openProfile: 'Profile and settings',
+  hero: {
+    firstSubjectTitle: 'Let’s get started',
+    firstSubjectMessage: 'What are you studying?',
+    addSubject: 'Add a subject',
+    minutesLeft: { one: '%{count} minute to go', other: '%{count} minutes to go' },
+    questionsLeft: { one: '%{count} question to go', other: '%{count} questions to go' },
+    goalMet: 'Goal reached!',
+    noGoal: 'Ready when you are',
+    startFocus: 'Start focus',
+  },
+  minutes: 'Minutes',
+  questions: 'Questions',
+  ringLabel: '%{label}: %{value} of %{target}',
+  noTarget: 'no goal',
+  streakUnit: 'day streak',
+  streakLabel: '%{count}-day streak',
+  dayGoalMet: '%{day}: goal reached',
+  dayGoalOpen: '%{day}: goal not reached',
+  noGoal: {
+    title: 'Set a daily goal',
+    message: 'Your rings fill and your streak grows as you reach it.',
+    action: 'Set a goal',
+  },
+};
