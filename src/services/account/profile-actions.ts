@@ -1,0 +1,19 @@
+import type { DailyGoal } from '@/lib/goals';
+import { deriveId } from '@/lib/ids';
+import { toLocalDate } from '@/lib/local-date';
+import type { ProfileFields } from '@/lib/profile';
+import type { Services } from '@/services/create-services';
+
+/** The role is absent because only the server changes it. */
+export function updateProfile({ records, store }: Services, changes: Partial<Omit<ProfileFields, 'role'>>): void {
+  records.updateRecord('profiles', store.getAccountId(), changes);
+}
+
+/** Sets the goal from today on; earlier days keep the goal that was in force then. */
+export function saveDailyGoal(
+  { records, adapters }: Services,
+  { dailyMinutesGoal, dailyQuestionsGoal }: DailyGoal,
+): void {
+  const effectiveDate = toLocalDate(adapters.clock.getNowMs());
+  records.saveRecord('goalRevisions', deriveId(effectiveDate), { effectiveDate, dailyMinutesGoal, dailyQuestionsGoal });
+}

@@ -1,0 +1,15 @@
+import { signOut as revokeToken } from '@/services/api/generated/sdk.gen';
+import type { Services } from '@/services/create-services';
+import { selectUnsyncedRows } from '@/services/sync/upload-queue';
+
+/** Tries a last sync and returns the number of records that signing out would lose. */
+export async function syncBeforeSignOut({ sync, store }: Services): Promise<number> {
+  await Promise.allSettled([sync.syncNow()]);
+  return selectUnsyncedRows(store.getState()).length;
+}
+
+/** Also works offline; the token then stays valid on the server until it expires. */
+export async function signOut({ client, account }: Services): Promise<void> {
+  await Promise.allSettled([revokeToken({ client })]);
+  await account.closeSession();
+}

@@ -1,0 +1,18 @@
+import type { Clock } from './device/clock';
+import type { DateTimePicker } from './device/date-time-picker';
+import type { DeviceLocale } from './device/device-locale';
+import type { Sharing } from './device/sharing';
+import type { TokenStorage } from './device/token-storage';
+import type { Notifier } from './notifications/notifier';
+import type { KeyValueStorage } from './storage/key-value-storage';
+
+/** The device capabilities that an entry point hands to the app. */
+export type Adapters = {
+  clock: Clock;
+  locale: DeviceLocale;
+  storage: KeyValueStorage;
+  tokenStorage: TokenStorage;
+  notifier: Notifier;
+  sharing: Sharing;
+  DateTimePicker: DateTimePicker;
+};

@@ -1,0 +1,41 @@
+import type { Services } from './create-services';
+import { startDateRollover } from './device/today';
+import type { AccountState } from './storage/account-state';
+import { startSyncScheduler } from './sync/sync-scheduler';
+
+type BackgroundTask = {
+  /** Returns a function that stops the task. */
+  start: (services: Services) => () => void;
+  isEnabled: (state: AccountState) => boolean;
+};
+
+const BACKGROUND_TASKS: readonly BackgroundTask[] = [
+  { start: startDateRollover, isEnabled: () => true },
+  { start: startSyncScheduler, isEnabled: (state) => state.accountId !== null },
+];
+
+function superviseTask(services: Services, task: BackgroundTask): () => void {
+  let isRunning = false;
+  let stopTask: (() => void) | undefined;
+
+  function setRunning(shouldRun: boolean): void {
+    if (shouldRun === isRunning) return;
+    // Set first: a task that writes to the store while starting calls this function again.
+    isRunning = shouldRun;
+    if (shouldRun) stopTask = task.start(services);
+    else stopTask?.();
+  }
+
+  const unsubscribe = services.store.subscribe((state) => setRunning(task.isEnabled(state)));
+  setRunning(task.isEnabled(services.store.getState()));
+  return () => {
+    unsubscribe();
+    setRunning(false);
+  };
+}
+
+/** Runs each task while it is enabled. Call it once local data is loaded. Returns a function that stops them all. */
+export function startBackgroundTasks(services: Services): () => void {
+  const stopFunctions = BACKGROUND_TASKS.map((task) => superviseTask(services, task));
+  return () => stopFunctions.forEach((stopTask) => stopTask());
+}

@@ -1,0 +1,3 @@
+export type Clock = { getNowMs: () => number };
+
+export const systemClock: Clock = { getNowMs: () => Date.now() };

@@ -1,0 +1,105 @@
+import * as Notifications from 'expo-notifications';
+import { Linking, Platform } from 'react-native';
+
+import type { LocalNotification, NotificationChannel, NotificationPermission, Notifier } from './notifier';
+
+function toPermission({
+  granted,
+  canAskAgain,
+  status,
+}: Notifications.NotificationPermissionsStatus): NotificationPermission {
+  if (granted) return 'granted';
+  return canAskAgain && status === Notifications.PermissionStatus.UNDETERMINED ? 'undetermined' : 'denied';
+}
+
+async function scheduleNotification(
+  channel: NotificationChannel,
+  { title, body, fireAtMs, url }: LocalNotification,
+): Promise<void> {
+  await Notifications.scheduleNotificationAsync({
+    identifier: `${channel}:${fireAtMs}`,
+    content: {
+      title,
+      body,
+      data: { url },
+      sound: true,
+      interruptionLevel: channel === 'timer' ? 'timeSensitive' : 'active',
+    },
+    trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: fireAtMs, channelId: channel },
+  });
+}
+
+async function replaceScheduled(
+  channel: NotificationChannel,
+  notifications: readonly LocalNotification[],
+): Promise<void> {
+  for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
+    if (identifier.startsWith(`${channel}:`)) await Notifications.cancelScheduledNotificationAsync(identifier);
+  }
+  for (const notification of notifications) {
+    // iOS rejects a date in the past.
+    if (notification.fireAtMs > Date.now()) await scheduleNotification(channel, notification);
+  }
+}
+
+async function clearAll(): Promise<void> {
+  await Notifications.cancelAllScheduledNotificationsAsync();
+  await Notifications.dismissAllNotificationsAsync();
+}
+
+function subscribeToTaps(listener: (url: string) => void): () => void {
+  function handleResponse(response: Notifications.NotificationResponse | null): void {
+    const url = response?.notification.request.content.data?.url;
+    if (typeof url !== 'string') return;
+    Notifications.clearLastNotificationResponse();
+    listener(url);
+  }
+
+  handleResponse(Notifications.getLastNotificationResponse());
+  const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+  return () => subscription.remove();
+}
+
+export function createNativeNotifier(): Notifier {
+  Notifications.setNotificationHandler({
+    handleNotification: ({ request }) => {
+      // In the foreground the timer plays its own chime and opens its sheet.
+      const isShown = !request.identifier.startsWith('timer:');
+      return Promise.resolve({
+        shouldShowBanner: isShown,
+        shouldShowList: isShown,
+        shouldPlaySound: false,
+        shouldSetBadge: false,
+      });
+    },
+  });
+
+  // Overlapping calls would each list the schedule before the other changed it, and leave a stale notification.
+  let lastOperation = Promise.resolve();
+  function runInOrder(operation: () => Promise<void>): Promise<void> {
+    lastOperation = lastOperation.then(operation, operation);
+    return lastOperation;
+  }
+
+  return {
+    async setChannelNames(names) {
+      if (Platform.OS !== 'android') return;
+      for (const [channel, name] of Object.entries(names)) {
+        await Notifications.setNotificationChannelAsync(channel, {
+          name,
+          importance: Notifications.AndroidImportance.HIGH,
+        });
+      }
+    },
+    getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
+    requestPermission: async () => toPermission(await Notifications.requestPermissionsAsync()),
+    openSystemSettings: () => Linking.openSettings(),
+    replaceScheduled: (channel, notifications) => runInOrder(() => replaceScheduled(channel, notifications)),
+    clearAll: () => runInOrder(clearAll),
+    subscribeToTaps,
+    async getPushToken() {
+      const pushToken = await Notifications.getDevicePushTokenAsync();
+      return { token: String(pushToken.data), platform: Platform.OS === 'ios' ? 'ios' : 'android' };
+    },
+  };
+}

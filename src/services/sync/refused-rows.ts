@@ -1,0 +1,20 @@
+import type { AccountStore } from '@/services/storage/account-store';
+
+import { findUneditedRows } from './merge-response';
+import { SYNC_CHECKPOINT } from './sync-checkpoint';
+import type { QueuedRow } from './upload-queue';
+
+export function retryRefusedRow(store: AccountStore, { collection, record }: QueuedRow): void {
+  const rows = findUneditedRows(store.getState().tables[collection], [record]);
+  store.putRows(
+    collection,
+    rows.map((row) => ({ ...row, syncStatus: 'pending', rejectionCode: undefined })),
+  );
+}
+
+/** Drops the local version and rewinds the cursor, so that the next sync restores the server's version, if any. */
+export function discardRefusedRow(store: AccountStore, { collection, record }: QueuedRow): void {
+  const checkpoint = store.getValue(SYNC_CHECKPOINT);
+  store.setValue(SYNC_CHECKPOINT, { ...checkpoint, cursor: checkpoint.cursor?.replace(/:\d+$/, ':0') ?? null });
+  store.removeRow(collection, record.id);
+}
