@@ -1,0 +1,29 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { use, type ReactElement } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+
+import { InsideSheetContext } from '@/context/overlay-context';
+import { useTheme } from '@/hooks/useTheme';
+import { applyOpacity } from '@/theme/themes';
+import { TEXT_STYLES } from '@/theme/typography';
+
+/** A themed input without a frame. Inside a sheet it lifts the sheet above the keyboard. */
+export function BareTextInput({ style, ...props }: TextInputProps): ReactElement {
+  const { colors, isDark } = useTheme();
+  const Input = use(InsideSheetContext) ? BottomSheetTextInput : TextInput;
+  return (
+    <Input
+      keyboardAppearance={isDark ? 'dark' : 'light'}
+      placeholderTextColor={colors.textSubdued}
+      cursorColor={colors.primary}
+      selectionColor={applyOpacity(colors.primary, 0.5)}
+      maxFontSizeMultiplier={2}
+      style={StyleSheet.flatten([TEXT_STYLES.input, styles.input, { color: colors.text }, style])}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { minWidth: 0, outlineStyle: 'solid', outlineWidth: 0 },
+});

@@ -1,0 +1,33 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { useRefreshControl } from '@/hooks/useRefreshControl';
+import { useScreenPadding } from '@/hooks/useScreenPadding';
+import { SIZES, SPACE } from '@/theme/metrics';
+
+/** Leaves room for an error line and a button between the focused field and the keyboard. */
+const KEYBOARD_OFFSET = 2 * SIZES.control + SPACE.lg;
+
+type Props = { children: ReactNode; isRefreshable?: boolean; contentStyle?: StyleProp<ViewStyle> };
+
+/** A screen's scrolling column of cards. */
+export function ScreenScroll({ children, isRefreshable, contentStyle }: Props): ReactElement {
+  const padding = useScreenPadding();
+  const refreshControl = useRefreshControl();
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={KEYBOARD_OFFSET}
+      keyboardShouldPersistTaps="handled"
+      showsVerticalScrollIndicator={false}
+      refreshControl={isRefreshable ? refreshControl : undefined}
+      contentContainerStyle={[styles.content, padding, contentStyle]}
+    >
+      {children}
+    </KeyboardAwareScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACE.md },
+});
