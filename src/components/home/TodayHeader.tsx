@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Avatar } from '@/components/ui/Avatar';
+import { HeaderBar } from '@/components/ui/HeaderBar';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useProfile } from '@/hooks/useProfile';
+import { useToday } from '@/hooks/useToday';
+import { useTranslator } from '@/hooks/useTranslator';
+import { getFirstName } from '@/lib/person-name';
+import { SPACE } from '@/theme/metrics';
+
+export function TodayHeader(): ReactElement {
+  const { t, formatDate } = useTranslator();
+  const { displayName } = useProfile();
+  const today = useToday();
+
+  return (
+    <HeaderBar>
+      <Touchable aria-label={t('home.openProfile')} onPress={() => router.navigate('/settings')}>
+        <Avatar name={displayName} isCurrentUser />
+      </Touchable>
+      <View style={styles.texts}>
+        <Text variant="caption" color="textSubdued" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          {formatDate(today, 'weekdayDayMonth')}
+        </Text>
+        <Text variant="heading" role="heading" numberOfLines={1} style={styles.greeting}>
+          {t('home.greeting', { name: getFirstName(displayName) })}
+        </Text>
+      </View>
+    </HeaderBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  texts: { flex: 1, paddingLeft: SPACE.xs },
+  greeting: { marginTop: -SPACE.xs },
+});

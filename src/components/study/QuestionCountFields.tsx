@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import type { FieldErrors } from 'react-hook-form';
+
+import { NumberStepper } from '@/components/ui/NumberStepper';
+import { Row } from '@/components/ui/Row';
+import { StatTile } from '@/components/ui/StatTile';
+import { useProfile } from '@/hooks/useProfile';
+import { useTranslator } from '@/hooks/useTranslator';
+import { getAccuracy, getNet, getWrongCount, ZERO_COUNTS } from '@/lib/question-counts';
+import {
+  createQuestionCountSchema,
+  QUESTION_COUNT_RANGE,
+  type QuestionCountInput,
+} from '@/services/forms/question-count-schema';
+
+const FIELDS = [
+  { name: 'solved', labelKey: 'common.counts.solved', color: 'text' },
+  { name: 'correct', labelKey: 'common.counts.correct', color: 'success' },
+  { name: 'blankCount', labelKey: 'common.counts.blank', color: 'textSubdued' },
+] as const;
+
+type Props = {
+  value: QuestionCountInput;
+  onChange: (value: QuestionCountInput) => void;
+  errors: FieldErrors<QuestionCountInput> | undefined;
+};
+
+/** Bind it to one form field of `createQuestionCountSchema`, so that a change to any count revalidates all three. */
+export function QuestionCountFields({ value, onChange, errors }: Props): ReactElement {
+  const { t, formatNumber, formatPercent } = useTranslator();
+  const { examTrack } = useProfile();
+  const { success: isValid, data: counts = ZERO_COUNTS } = createQuestionCountSchema(t).safeParse(value);
+  const net = getNet(counts, examTrack);
+
+  return (
+    <>
+      {FIELDS.map(({ name, labelKey, color }) => (
+        <NumberStepper
+          key={name}
+          label={t(labelKey)}
+          color={color}
+          range={QUESTION_COUNT_RANGE}
+          value={value[name]}
+          onChange={(text) => onChange({ ...value, [name]: text })}
+          errorMessage={errors?.[name]?.message}
+        />
+      ))}
+      <Row>
+        <StatTile label={t('common.counts.wrong')} value={isValid ? formatNumber(getWrongCount(counts)) : '—'} />
+        {net !== null && <StatTile label={t('common.counts.net')} value={isValid ? formatNumber(net) : '—'} />}
+        <StatTile label={t('common.counts.accuracy')} value={formatPercent(getAccuracy(counts))} />
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,21 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { NativeDateTimePicker } from '@/components/ui/NativeDateTimePicker';
+import type { Adapters } from '@/services/adapters';
+import { systemClock } from '@/services/device/clock';
+import { nativeDeviceLocale } from '@/services/device/device-locale';
+import { nativeSharing } from '@/services/device/sharing';
+import { nativeTokenStorage } from '@/services/device/token-storage';
+import { createNativeNotifier } from '@/services/notifications/native-notifier';
+
+export function createNativeAdapters(): Adapters {
+  return {
+    clock: systemClock,
+    locale: nativeDeviceLocale,
+    storage: AsyncStorage,
+    tokenStorage: nativeTokenStorage,
+    notifier: createNativeNotifier(),
+    sharing: nativeSharing,
+    DateTimePicker: NativeDateTimePicker,
+  };
+}
