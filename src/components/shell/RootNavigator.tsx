@@ -41,8 +41,14 @@ export function RootNavigator(): ReactElement | null {
       <Stack.Protected guard={phase === 'firstSync'}>
         <Stack.Screen name="auth/first-sync" options={{ animation: 'fade' }} />
       </Stack.Protected>
+      <Stack.Protected guard={phase === 'setup'}>
+        <Stack.Screen name="auth/setup" options={{ animation: 'fade' }} />
+      </Stack.Protected>
       <Stack.Protected guard={phase === 'student'}>
         <Stack.Screen name="student" options={{ animation: 'fade' }} />
+      </Stack.Protected>
+      <Stack.Protected guard={phase === 'student' || phase === 'coach'}>
+        <Stack.Screen name="settings" />
       </Stack.Protected>
       <Stack.Protected guard={isTokenExpired}>
         <Stack.Screen name="auth/renew" />
