@@ -263,20 +263,20 @@ ALTER TABLE "tasks" ADD CONSTRAINT "topic_id_fk" FOREIGN KEY ("owner_id","topic_
 ALTER TABLE "topics" ADD CONSTRAINT "subject_id_fk" FOREIGN KEY ("owner_id","subject_id") REFERENCES "public"."subjects"("owner_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "daily_stats" ADD CONSTRAINT "daily_stats_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "auth_tokens_account_id_index" ON "auth_tokens" USING btree ("account_id");--> statement-breakpoint
-CREATE UNIQUE INDEX "cards_owner_id_version_index" ON "cards" USING btree ("owner_id","version");--> statement-breakpoint
-CREATE UNIQUE INDEX "decks_owner_id_version_index" ON "decks" USING btree ("owner_id","version");--> statement-breakpoint
-CREATE UNIQUE INDEX "focus_sessions_owner_id_version_index" ON "focus_sessions" USING btree ("owner_id","version");--> statement-breakpoint
-CREATE INDEX "focus_sessions_owner_id_local_date_index" ON "focus_sessions" USING btree ("owner_id","local_date");--> statement-breakpoint
-CREATE UNIQUE INDEX "goal_revisions_owner_id_version_index" ON "goal_revisions" USING btree ("owner_id","version");--> statement-breakpoint
-CREATE UNIQUE INDEX "mock_exams_owner_id_version_index" ON "mock_exams" USING btree ("owner_id","version");--> statement-breakpoint
-CREATE INDEX "mock_exams_owner_id_date_index" ON "mock_exams" USING btree ("owner_id","date");--> statement-breakpoint
-CREATE UNIQUE INDEX "notifications_owner_id_version_index" ON "notifications" USING btree ("owner_id","version");--> statement-breakpoint
-CREATE UNIQUE INDEX "profiles_owner_id_version_index" ON "profiles" USING btree ("owner_id","version");--> statement-breakpoint
-CREATE UNIQUE INDEX "question_entries_owner_id_version_index" ON "question_entries" USING btree ("owner_id","version");--> statement-breakpoint
-CREATE INDEX "question_entries_owner_id_date_index" ON "question_entries" USING btree ("owner_id","date");--> statement-breakpoint
-CREATE UNIQUE INDEX "quiz_attempts_owner_id_version_index" ON "quiz_attempts" USING btree ("owner_id","version");--> statement-breakpoint
-CREATE UNIQUE INDEX "subjects_owner_id_version_index" ON "subjects" USING btree ("owner_id","version");--> statement-breakpoint
-CREATE UNIQUE INDEX "task_completions_owner_id_version_index" ON "task_completions" USING btree ("owner_id","version");--> statement-breakpoint
-CREATE UNIQUE INDEX "tasks_owner_id_version_index" ON "tasks" USING btree ("owner_id","version");--> statement-breakpoint
+CREATE UNIQUE INDEX "cards_owner_id_version_index" ON "cards" USING btree ("owner_id","version") WHERE version is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "decks_owner_id_version_index" ON "decks" USING btree ("owner_id","version") WHERE version is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "focus_sessions_owner_id_version_index" ON "focus_sessions" USING btree ("owner_id","version") WHERE version is not null;--> statement-breakpoint
+CREATE INDEX "focus_sessions_owner_id_local_date_index" ON "focus_sessions" USING btree ("owner_id","local_date") WHERE deleted_at is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "goal_revisions_owner_id_version_index" ON "goal_revisions" USING btree ("owner_id","version") WHERE version is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "mock_exams_owner_id_version_index" ON "mock_exams" USING btree ("owner_id","version") WHERE version is not null;--> statement-breakpoint
+CREATE INDEX "mock_exams_owner_id_date_index" ON "mock_exams" USING btree ("owner_id","date") WHERE deleted_at is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "notifications_owner_id_version_index" ON "notifications" USING btree ("owner_id","version") WHERE version is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "profiles_owner_id_version_index" ON "profiles" USING btree ("owner_id","version") WHERE version is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "question_entries_owner_id_version_index" ON "question_entries" USING btree ("owner_id","version") WHERE version is not null;--> statement-breakpoint
+CREATE INDEX "question_entries_owner_id_date_index" ON "question_entries" USING btree ("owner_id","date") WHERE deleted_at is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "quiz_attempts_owner_id_version_index" ON "quiz_attempts" USING btree ("owner_id","version") WHERE version is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "subjects_owner_id_version_index" ON "subjects" USING btree ("owner_id","version") WHERE version is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "task_completions_owner_id_version_index" ON "task_completions" USING btree ("owner_id","version") WHERE version is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "tasks_owner_id_version_index" ON "tasks" USING btree ("owner_id","version") WHERE version is not null;--> statement-breakpoint
 CREATE INDEX "tasks_created_by_index" ON "tasks" USING btree ("created_by");--> statement-breakpoint
-CREATE UNIQUE INDEX "topics_owner_id_version_index" ON "topics" USING btree ("owner_id","version");
+CREATE UNIQUE INDEX "topics_owner_id_version_index" ON "topics" USING btree ("owner_id","version") WHERE version is not null;

@@ -42,3 +42,11 @@ export function createTextSchema(minLength: number, maxLength: number): z.ZodStr
     .refine(isStorableText, 'Must not contain NUL or a lone surrogate')
     .refine((text) => minLength === 0 || text.trim() !== '', 'Must not be blank');
 }
+
+/** Returns an array schema that refuses an oversized array quickly: zod alone would first validate all of its items. */
+export function createListSchema<Item>(item: z.ZodType<Item>, minLength: number, maxLength: number): z.ZodType<Item[]> {
+  return z.preprocess(
+    (value) => (Array.isArray(value) ? value.slice(0, maxLength + 1) : value),
+    z.array(item).min(minLength).max(maxLength),
+  );
+}

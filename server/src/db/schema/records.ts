@@ -2,7 +2,7 @@ import { boolean, date, index, integer, jsonb, pgTable, text, uuid } from 'drizz
 
 import type { RecordOf } from '../../features/records/schemas.js';
 import { defineTimestampColumn } from '../columns.js';
-import { defineParentKey, defineRecordKeys, recordColumns } from '../record-table.js';
+import { defineDateIndex, defineParentKey, defineRecordKeys, recordColumns } from '../record-table.js';
 import { accounts } from './accounts.js';
 
 /** For tables without a required parent. The others reach their account through that parent's key. */
@@ -89,7 +89,7 @@ export const focusSessions = pgTable(
     ...defineRecordKeys(table),
     defineParentKey(table, table.subjectId, subjects),
     defineParentKey(table, table.topicId, topics),
-    index().on(table.ownerId, table.localDate),
+    defineDateIndex(table, table.localDate),
   ],
 );
 
@@ -110,7 +110,7 @@ export const questionEntries = pgTable(
     ...defineRecordKeys(table),
     defineParentKey(table, table.subjectId, subjects),
     defineParentKey(table, table.topicId, topics),
-    index().on(table.ownerId, table.date),
+    defineDateIndex(table, table.date),
   ],
 );
 
@@ -123,7 +123,7 @@ export const mockExams = pgTable(
     date: date('date').notNull(),
     sections: jsonb('sections').$type<RecordOf<'mockExams'>['sections']>().notNull(),
   },
-  (table) => [...defineRecordKeys(table), index().on(table.ownerId, table.date)],
+  (table) => [...defineRecordKeys(table), defineDateIndex(table, table.date)],
 );
 
 export const tasks = pgTable(

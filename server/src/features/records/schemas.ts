@@ -1,6 +1,13 @@
 import { z } from 'zod';
 
-import { createTextSchema, dateSchema, idSchema, languageSchema, timestampSchema } from '../../lib/field-schemas.js';
+import {
+  createListSchema,
+  createTextSchema,
+  dateSchema,
+  idSchema,
+  languageSchema,
+  timestampSchema,
+} from '../../lib/field-schemas.js';
 
 const recordFields = {
   id: idSchema,
@@ -119,7 +126,7 @@ const mockExamSchema = z
     examType: z.enum(['TYT', 'AYT', 'YDT', 'LGS']),
     title: createTextSchema(0, 60),
     date: dateSchema,
-    sections: z.array(mockExamSectionSchema).min(1).max(20),
+    sections: createListSchema(mockExamSectionSchema, 1, 20),
   })
   .refine(({ sections }) => new Set(sections.map((section) => section.sectionKey)).size === sections.length, {
     path: ['sections'],
@@ -187,7 +194,7 @@ const deckSchema = z
 const quizItemSchema = z
   .object({
     question: createTextSchema(1, 300),
-    options: z.array(createTextSchema(1, 200)).min(4).max(4),
+    options: createListSchema(createTextSchema(1, 200), 4, 4),
     answerIndex: z.int().min(0).max(3),
     chosenIndex: z.int().min(0).max(3),
   })
@@ -197,7 +204,7 @@ const quizAttemptSchema = z
   .object({
     ...recordFields,
     deckId: idSchema.nullable(),
-    items: z.array(quizItemSchema).min(5).max(10),
+    items: createListSchema(quizItemSchema, 5, 10),
     score: z.int().min(0).max(10),
     takenAt: timestampSchema,
   })

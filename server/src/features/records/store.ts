@@ -1,61 +1,56 @@
-import { and, eq, getTableColumns, is, sql, type SQL, type SQLChunk } from 'drizzle-orm';
-import { PgTimestamp, type PgColumn } from 'drizzle-orm/pg-core';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import type { QueryExecutor, Transaction } from '../../db/database.js';
 import type { RecordTable } from '../../db/record-table.js';
 import { collections } from './collections.js';
+import { listColumnNames, listExcludedColumns, listFieldSelections, listFieldTypes } from './column-lists.js';
 import type { CollectionName, RecordOf } from './schemas.js';
 
-// A batch crosses to and from PostgreSQL as one JSON value in the wire format.
-// Building and mapping it value by value in Drizzle costs more than the query itself.
+// Records cross to and from PostgreSQL in the wire format: mapping a batch value by value
+// in Drizzle's query builder costs more than the query itself.
 
 type RecordQuery = { where?: SQL; orderBy?: PgColumn; limit?: number };
 
-/** Returns a comma-separated list with one fragment for each field of the record. */
-function joinFields(table: RecordTable, createFragment: (column: PgColumn, field: SQLChunk) => SQLChunk): SQL {
-  const fields = Object.entries<PgColumn>(getTableColumns(table)).filter(
-    ([, column]) => column !== table.ownerId && column !== table.version,
-  );
-  return sql.join(
-    fields.map(([fieldName, column]) => createFragment(column, sql.identifier(fieldName))),
-    sql`, `,
-  );
+function buildRecordQuery(table: RecordTable, ownerId: string, { where, orderBy, limit }: RecordQuery): SQL {
+  return sql`
+    select ${listFieldSelections(table)}
+    from ${table}
+    where ${and(eq(table.ownerId, ownerId), where)}
+    ${orderBy && sql`order by ${orderBy}`}
+    limit ${limit ?? null}`;
 }
 
-function formatColumn(column: PgColumn): SQLChunk {
-  return is(column, PgTimestamp) ? sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')` : column;
+/**
+ * Returns a FROM clause with one primary key lookup for each of `ids`. With `id = any(...)`, the planner scans
+ * all of the owner's rows whenever its statistics predate them, as they do after a large first sync.
+ */
+function buildIdLookup(table: RecordTable, ownerId: string, ids: string[]): SQL {
+  const recordQuery = buildRecordQuery(table, ownerId, { where: sql`id = requested_id`, limit: 1 });
+  return sql`unnest(${sql.param(ids)}::uuid[]) as requested_id, lateral (${recordQuery}) as record`;
 }
 
-function matchIds(table: RecordTable, ids: string[]): SQL {
-  return sql`${table.id} = any(${sql.param(ids)})`;
-}
-
-/** Returns the owner's records in the wire format, including deleted ones unless `where` excludes them. */
+/** Returns the owner's records in the wire format, including deleted ones unless `query.where` excludes them. */
 export async function selectRecords<Name extends CollectionName>(
   executor: QueryExecutor,
   name: Name,
   ownerId: string,
-  { where, orderBy, limit }: RecordQuery = {},
+  query: RecordQuery = {},
 ): Promise<RecordOf<Name>[]> {
-  const { table } = collections[name];
-  const { rows } = await executor.execute<{ records: RecordOf<Name>[] | null }>(sql`
-    select json_agg(record) as records from (
-      select ${joinFields(table, (column, field) => sql`${formatColumn(column)} as ${field}`)}
-      from ${table}
-      where ${and(eq(table.ownerId, ownerId), where)}
-      ${orderBy && sql`order by ${orderBy}`}
-      limit ${limit ?? null}
-    ) as record`);
-  return rows[0]?.records ?? [];
+  const { rows } = await executor.execute(buildRecordQuery(collections[name].table, ownerId, query));
+  return rows as RecordOf<Name>[];
 }
 
-export function selectRecordsById<Name extends CollectionName>(
+export async function selectRecordsById<Name extends CollectionName>(
   executor: QueryExecutor,
   name: Name,
   ownerId: string,
   ids: string[],
 ): Promise<RecordOf<Name>[]> {
-  return selectRecords(executor, name, ownerId, { where: matchIds(collections[name].table, ids) });
+  const { rows } = await executor.execute(
+    sql`select record.* from ${buildIdLookup(collections[name].table, ownerId, ids)}`,
+  );
+  return rows as RecordOf<Name>[];
 }
 
 /** Returns those of `ids` that the owner does not have. A deleted record still exists. */
@@ -69,11 +64,8 @@ export async function findMissingIds(
   if (missingIds.size === 0) {
     return missingIds;
   }
-  const { table } = collections[name];
-  const rows = await executor
-    .select({ id: sql<string>`${table.id}` })
-    .from(table)
-    .where(and(eq(table.ownerId, ownerId), matchIds(table, [...missingIds])));
+  const lookup = buildIdLookup(collections[name].table, ownerId, [...missingIds]);
+  const { rows } = await executor.execute<{ id: string }>(sql`select record.id from ${lookup}`);
   for (const { id } of rows) {
     missingIds.delete(id);
   }
@@ -89,14 +81,10 @@ export async function upsertRecords<Name extends CollectionName>(
   previousVersion: number,
 ): Promise<void> {
   const { table } = collections[name];
-  const fieldTypes = joinFields(table, (column, field) => sql`${field} ${sql.raw(column.getSQLType())}`);
-  const assignments = joinFields(
-    table,
-    (column) => sql`${sql.identifier(column.name)} = excluded.${sql.identifier(column.name)}`,
-  );
   await transaction.execute(sql`
-    insert into ${table} (owner_id, version, ${joinFields(table, (column) => sql.identifier(column.name))})
-    select ${ownerId}, ${previousVersion} + ordinality, ${joinFields(table, (_column, field) => field)}
-    from rows from (json_to_recordset(${JSON.stringify(records)}) as (${fieldTypes})) with ordinality
-    on conflict (owner_id, id) do update set version = excluded.version, ${assignments}`);
+    insert into ${table} (owner_id, version, ${listColumnNames(table)})
+    select ${ownerId}, ${previousVersion} + row_number() over (), *
+    from json_to_recordset(${JSON.stringify(records)}) as (${listFieldTypes(table)})
+    on conflict (owner_id, id) do update
+    set (version, ${listColumnNames(table)}) = (excluded.version, ${listExcludedColumns(table)})`);
 }

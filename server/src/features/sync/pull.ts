@@ -1,4 +1,4 @@
-import { and, between, eq, sql } from 'drizzle-orm';
+import { between, getTableName, sql } from 'drizzle-orm';
 
 import type { QueryExecutor } from '../../db/database.js';
 import { addChanges } from '../records/changes.js';
@@ -12,21 +12,23 @@ type VersionRange = { first: number; last: number };
 
 type PageBounds = { names: CollectionName[]; lastVersion: number };
 
+const ALL_RECORD_VERSIONS = sql.raw(
+  COLLECTION_NAMES.map(
+    (name) => `select '${name}' as name, owner_id, version from ${getTableName(collections[name].table)}`,
+  ).join(' union all '),
+);
+
 /** Finds the collections and the last version of the first `MAX_BATCH_SIZE` records in `range`. */
 async function findPageBounds(executor: QueryExecutor, ownerId: string, range: VersionRange): Promise<PageBounds> {
-  const versionQueries = COLLECTION_NAMES.map((name) => {
-    const { table } = collections[name];
-    return sql`(
-      select ${name}::text as name, version from ${table}
-      where ${and(eq(table.ownerId, ownerId), between(table.version, range.first, range.last))}
-      order by version limit ${MAX_BATCH_SIZE}
-    )`;
-  });
   const { rows } = await executor.execute<PageBounds>(sql`
     select
       array_agg(distinct name) as names,
       (case when count(*) = ${MAX_BATCH_SIZE} then max(version) else ${range.last} end)::float8 as "lastVersion"
-    from (${sql.join(versionQueries, sql` union all `)} order by version limit ${MAX_BATCH_SIZE}) as page
+    from (
+      select name, version from (${ALL_RECORD_VERSIONS}) as records
+      where owner_id = ${ownerId} and version between ${range.first} and ${range.last}
+      order by version limit ${MAX_BATCH_SIZE}
+    ) as page
     having count(*) > 0`);
   return rows[0] ?? { names: [], lastVersion: range.last };
 }

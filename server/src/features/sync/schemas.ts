@@ -18,11 +18,20 @@ export const documentedSyncRequestSchema = z
   .object({ ...requestFields, changes: recordChangesSchema })
   .meta({ id: 'SyncRequest' });
 
+function hasStringId(value: unknown): boolean {
+  return typeof value === 'object' && value !== null && 'id' in value && typeof value.id === 'string';
+}
+
+const unvalidatedRecordsSchema = z.custom<{ id: string }[]>(
+  (value) => Array.isArray(value) && value.every(hasStringId),
+  'Must be an array of objects with a string id',
+);
+
 /** Checks only the envelope: records are validated one by one, so that an invalid record fails alone. */
 export const syncRequestSchema = z.object({
   ...requestFields,
   changes: z
-    .partialRecord(collectionNameSchema, z.array(z.looseObject({ id: z.string().max(100) })))
+    .partialRecord(collectionNameSchema, unvalidatedRecordsSchema)
     .refine(
       (changes) => Object.values(changes).flat().length <= MAX_BATCH_SIZE,
       `Must hold at most ${MAX_BATCH_SIZE} records`,
