@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { ExamCountdownTag } from '@/components/curriculum/ExamCountdownTag';
 import { TargetSheet } from '@/components/study/TargetSheet';
 import { Button } from '@/components/ui/Button';
 import { HeroCard } from '@/components/ui/HeroCard';
@@ -39,6 +40,7 @@ export function FocusHero({ progress }: Props): ReactElement {
   return (
     <HeroCard style={styles.card}>
       <View style={styles.content}>
+        <ExamCountdownTag />
         <Text variant="heading" color="onHero">
           {target ? getHeadline(t, progress) : t('home.hero.firstSubjectTitle')}
         </Text>

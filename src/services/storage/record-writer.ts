@@ -9,6 +9,9 @@ import { findRow, type AnyRecord, type Row } from './table';
 
 type RowMetadata = Pick<Row, 'lastEventSequence'>;
 
+/** Older than any edit, so that an import never overwrites what another device did to the same record. */
+const IMPORT_TIMESTAMP = '2000-01-01T00:00:00.000Z';
+
 /** Applies a user's edits: stamps each record, marks it pending and stores it. Never waits for the network. */
 export class RecordWriter {
   constructor(
@@ -31,6 +34,19 @@ export class RecordWriter {
     metadata?: RowMetadata,
   ): void {
     this.store.putRows(collection, [{ ...this.stampRow(collection, id, { ...fields, deletedAt: null }), ...metadata }]);
+  }
+
+  /** Stores records with derived ids in one write. A deleted one is restored, which is an edit like any other. */
+  importRecords<Name extends CollectionName>(
+    collection: Name,
+    records: readonly (FieldsOf<Name> & { id: string })[],
+  ): void {
+    const rows = records.map((record) => {
+      const row = this.stampRow(collection, record.id, { ...record, deletedAt: null });
+      if (this.findStoredRow(collection, record.id)) return row;
+      return { ...row, record: { ...row.record, createdAt: IMPORT_TIMESTAMP, updatedAt: IMPORT_TIMESTAMP } };
+    });
+    this.store.putRows(collection, rows);
   }
 
   updateRecord<Name extends CollectionName>(collection: Name, id: string, fields: Partial<FieldsOf<Name>>): void {

@@ -1,11 +1,8 @@
 import type { Subject } from '@/lib/records';
 import { suggestColorIndex, suggestSubjectIcon } from '@/lib/subject-style';
+import { getNextOrder } from '@/lib/subjects/ordering';
 import type { Services } from '@/services/create-services';
 import { selectSubjects, selectTopicsBySubjectId } from '@/services/storage/record-selectors';
-
-function getNextOrder(sortedItems: readonly { order: number }[]): number {
-  return (sortedItems.at(-1)?.order ?? -1) + 1;
-}
 
 /** Adds a subject at the end of the list and returns its id. */
 export function createSubject(
