@@ -1,7 +1,11 @@
+import { selectAccountPhase } from './account/account-phase';
 import type { Services } from './create-services';
 import { startDateRollover } from './device/today';
+import { startChannelNaming } from './notifications/notification-channels';
 import type { AccountState } from './storage/account-state';
 import { startSyncScheduler } from './sync/sync-scheduler';
+import { startTimerAlerts } from './timer/timer-alerts';
+import { startTimerPolling } from './timer/timer-polling';
 
 type BackgroundTask = {
   /** Returns a function that stops the task. */
@@ -9,9 +13,16 @@ type BackgroundTask = {
   isEnabled: (state: AccountState) => boolean;
 };
 
+function isStudent(state: AccountState): boolean {
+  return selectAccountPhase(state) === 'student';
+}
+
 const BACKGROUND_TASKS: readonly BackgroundTask[] = [
   { start: startDateRollover, isEnabled: () => true },
   { start: startSyncScheduler, isEnabled: (state) => state.accountId !== null },
+  { start: startChannelNaming, isEnabled: () => true },
+  { start: startTimerPolling, isEnabled: isStudent },
+  { start: startTimerAlerts, isEnabled: isStudent },
 ];
 
 function superviseTask(services: Services, task: BackgroundTask): () => void {

@@ -78,7 +78,8 @@ export const timer: Translation<typeof english> = {
   },
   permission: {
     title: 'Süre dolunca haberin olsun',
-    message: 'Sayacın çalışıyor. Bildirimlere izin verirsen Tane, telefon kilitliyken de sürenin dolduğunu haber verir.',
+    message:
+      'Sayacın çalışıyor. Bildirimlere izin verirsen Tane, telefon kilitliyken de sürenin dolduğunu haber verir.',
     allow: 'Bildirimlere izin ver',
     later: 'Şimdi değil',
     undetermined: 'Uyarılar yalnızca Tane açıkken çalar.',

@@ -3,13 +3,17 @@ import { Linking, Platform } from 'react-native';
 
 import type { LocalNotification, NotificationChannel, NotificationPermission, Notifier } from './notifier';
 
+/**
+ * Android 13 reports the `status` "denied" before the first request, so only `canAskAgain` tells the two
+ * apart. It also keeps `granted` true when notifications are switched off for the whole app.
+ */
 function toPermission({
   granted,
   canAskAgain,
   status,
 }: Notifications.NotificationPermissionsStatus): NotificationPermission {
-  if (granted) return 'granted';
-  return canAskAgain && status === Notifications.PermissionStatus.UNDETERMINED ? 'undetermined' : 'denied';
+  if (status === Notifications.PermissionStatus.GRANTED) return 'granted';
+  return canAskAgain && !granted ? 'undetermined' : 'denied';
 }
 
 async function scheduleNotification(

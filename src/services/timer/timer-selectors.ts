@@ -35,7 +35,11 @@ export function selectActivePhase(state: AccountState): ActivePhase | null {
   const timerState = selectTimerState(state);
   const { phase } = timerState;
   if (!phase) return null;
-  const details = { kind: phase.kind, durationMs: phase.durationMs, target: getActiveBlock(timerState)?.target ?? null };
+  const details = {
+    kind: phase.kind,
+    durationMs: phase.durationMs,
+    target: getActiveBlock(timerState)?.target ?? null,
+  };
   return phase.isPaused
     ? { ...details, isPaused: true, elapsedMs: phase.accumulatedMs }
     : { ...details, isPaused: false, endsAtMs: getScheduledEndMs(phase) };
