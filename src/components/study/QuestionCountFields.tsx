@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 
 import { NumberStepper } from '@/components/ui/NumberStepper';
@@ -23,10 +23,12 @@ type Props = {
   value: QuestionCountInput;
   onChange: (value: QuestionCountInput) => void;
   errors: FieldErrors<QuestionCountInput> | undefined;
+  /** Shown under the Solved field. */
+  solvedShortcuts?: ReactNode;
 };
 
 /** Bind it to one form field of `createQuestionCountSchema`, so that a change to any count revalidates all three. */
-export function QuestionCountFields({ value, onChange, errors }: Props): ReactElement {
+export function QuestionCountFields({ value, onChange, errors, solvedShortcuts }: Props): ReactElement {
   const { t, formatNumber, formatPercent } = useTranslator();
   const { examTrack } = useProfile();
   const { success: isValid, data: counts = ZERO_COUNTS } = createQuestionCountSchema(t).safeParse(value);
@@ -35,15 +37,17 @@ export function QuestionCountFields({ value, onChange, errors }: Props): ReactEl
   return (
     <>
       {FIELDS.map(({ name, labelKey, color }) => (
-        <NumberStepper
-          key={name}
-          label={t(labelKey)}
-          color={color}
-          range={QUESTION_COUNT_RANGE}
-          value={value[name]}
-          onChange={(text) => onChange({ ...value, [name]: text })}
-          errorMessage={errors?.[name]?.message}
-        />
+        <Fragment key={name}>
+          <NumberStepper
+            label={t(labelKey)}
+            color={color}
+            range={QUESTION_COUNT_RANGE}
+            value={value[name]}
+            onChange={(text) => onChange({ ...value, [name]: text })}
+            errorMessage={errors?.[name]?.message}
+          />
+          {name === 'solved' && solvedShortcuts}
+        </Fragment>
       ))}
       <Row>
         <StatTile label={t('common.counts.wrong')} value={isValid ? formatNumber(getWrongCount(counts)) : '—'} />

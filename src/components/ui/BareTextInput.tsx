@@ -7,8 +7,10 @@ import { useTheme } from '@/hooks/useTheme';
 import { applyOpacity } from '@/theme/themes';
 import { TEXT_STYLES } from '@/theme/typography';
 
+type Props = TextInputProps & { ref?: (input: Pick<TextInput, 'focus'> | null | undefined) => void };
+
 /** A themed input without a frame. Inside a sheet it lifts the sheet above the keyboard. */
-export function BareTextInput({ style, ...props }: TextInputProps): ReactElement {
+export function BareTextInput({ style, ...props }: Props): ReactElement {
   const { colors, isDark } = useTheme();
   const Input = use(InsideSheetContext) ? BottomSheetTextInput : TextInput;
   return (

@@ -1,1 +1,31 @@
-export const questions = {};
+export const questions = {
+  addEntry: 'Add entry',
+  outcomeCounts: { correct: '%{count} correct', wrong: '%{count} wrong', blank: '%{count} blank' },
+  netValue: '%{net} net',
+  counter: {
+    undo: 'Undo the last answer',
+    remaining: '%{count} to go today',
+    goalMet: 'Goal reached!',
+    noGoal: 'Solved today',
+    noSubjectTitle: 'Count as you solve',
+    noSubjectMessage: 'Add a subject, then tap Correct, Wrong or Blank after each question.',
+    addSubject: 'Add a subject',
+  },
+  log: {
+    title: 'Question log',
+    allSubjects: 'All',
+    unknownSubject: 'Questions',
+    emptyTitle: 'No questions yet',
+    emptyMessage: 'Tap the counter as you solve, or add a finished test in one go.',
+  },
+  entry: {
+    editTitle: 'Edit entry',
+    date: 'Date',
+    solvedRequired: 'Enter how many questions you solved.',
+    targetRequired: 'Choose a subject for these questions.',
+    futureDate: 'Choose today or an earlier day.',
+    added: { one: '%{count} question added', other: '%{count} questions added' },
+    delete: 'Delete entry',
+    deleted: 'Entry deleted',
+  },
+};

@@ -1,0 +1,97 @@
+import type { ReactElement } from 'react';
+import { Controller } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { QuestionCountFields } from '@/components/study/QuestionCountFields';
+import { TargetField } from '@/components/study/TargetField';
+import { Button } from '@/components/ui/Button';
+import { DateField } from '@/components/ui/DateField';
+import { Row } from '@/components/ui/Row';
+import { Sheet } from '@/components/ui/Sheet';
+import { useEntryForm } from '@/hooks/questions/useEntryForm';
+import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
+import { useToday } from '@/hooks/useToday';
+import { useTranslator } from '@/hooks/useTranslator';
+import type { QuestionEntry, StudyTarget } from '@/lib/records';
+import { SPACE } from '@/theme/metrics';
+
+import { RecentTargetChips } from './RecentTargetChips';
+import { SolvedShortcuts } from './SolvedShortcuts';
+
+type Props = { entry?: QuestionEntry; initialTarget?: StudyTarget; onClose: () => void };
+
+/** Edits `entry`, or adds an entry for `initialTarget`, which defaults to the last target. */
+export function EntrySheet({ entry, initialTarget, onClose }: Props): ReactElement {
+  const { t } = useTranslator();
+  const today = useToday();
+  const deleteWithUndo = useDeleteWithUndo();
+  const { control, isDirty, submitForm } = useEntryForm({ entry, initialTarget, onSaved: onClose });
+
+  function deleteEntry(id: string): void {
+    onClose();
+    deleteWithUndo('questionEntries', id, t('questions.entry.deleted'));
+  }
+
+  return (
+    <Sheet
+      title={t(entry ? 'questions.entry.editTitle' : 'questions.addEntry')}
+      hasUnsavedChanges={isDirty}
+      onClose={onClose}
+    >
+      <Controller
+        control={control}
+        name="target"
+        render={({ field: { value, onChange }, fieldState }) => (
+          <View style={styles.target}>
+            <TargetField value={value} onChange={onChange} errorMessage={fieldState.error?.message} />
+            <RecentTargetChips value={value} onChange={onChange} />
+          </View>
+        )}
+      />
+      <Controller
+        control={control}
+        name="counts"
+        render={({ field: { value, onChange }, formState }) => (
+          <QuestionCountFields
+            value={value}
+            onChange={onChange}
+            errors={formState.errors.counts}
+            solvedShortcuts={
+              <SolvedShortcuts value={value.solved} onChange={(solved) => onChange({ ...value, solved })} />
+            }
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="date"
+        render={({ field: { value, onChange }, fieldState }) => (
+          <DateField
+            label={t('questions.entry.date')}
+            value={value}
+            onChange={onChange}
+            maximumDate={today}
+            errorMessage={fieldState.error?.message}
+          />
+        )}
+      />
+      <Row>
+        {entry && (
+          <Button
+            label={t('common.delete')}
+            accessibilityLabel={t('questions.entry.delete')}
+            icon="trash"
+            variant="danger"
+            onPress={() => deleteEntry(entry.id)}
+          />
+        )}
+        <Button label={t('common.save')} onPress={submitForm} style={styles.saveButton} />
+      </Row>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { gap: SPACE.xs },
+  saveButton: { flex: 1 },
+});

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+
+import { Chip } from '@/components/ui/Chip';
+import { useTargetDetails } from '@/hooks/study/useTargetDetails';
+import { useTheme } from '@/hooks/useTheme';
+import type { StudyTarget } from '@/lib/records';
+import { toSubjectIcon } from '@/lib/subject-style';
+import { getSubjectColor } from '@/theme/themes';
+
+type Props = { target: StudyTarget; isSelected: boolean; onPress: () => void };
+
+export function TargetChip({ target, isSelected, onPress }: Props): ReactElement | null {
+  const theme = useTheme();
+  const { subject, topic } = useTargetDetails(target);
+  if (!subject) return null;
+
+  return (
+    <Chip
+      label={topic?.name ?? subject.name}
+      icon={toSubjectIcon(subject.iconName)}
+      iconColor={getSubjectColor(theme, subject.colorIndex)}
+      isSelected={isSelected}
+      onPress={onPress}
+    />
+  );
+}
