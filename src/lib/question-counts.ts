@@ -22,7 +22,9 @@ export function getNet(counts: QuestionCounts, examTrack: ExamTrack): number | n
   return divisor === null ? null : counts.correct - getWrongCount(counts) / divisor;
 }
 
-export type AnswerOutcome = 'correct' | 'wrong' | 'blank';
+export const ANSWER_OUTCOMES = ['correct', 'wrong', 'blank'] as const;
+
+export type AnswerOutcome = (typeof ANSWER_OUTCOMES)[number];
 
 export function getOutcomeCount(counts: QuestionCounts, outcome: AnswerOutcome): number {
   return { correct: counts.correct, wrong: getWrongCount(counts), blank: counts.blankCount }[outcome];

@@ -26,6 +26,7 @@ export default function StudentTabsLayout(): ReactElement {
       tabBar={(props) => <FloatingTabBar {...props} tabs={tabs} />}
     >
       <Tabs.Screen name="today" />
+      <Tabs.Screen name="questions" />
     </Tabs>
   );
 }

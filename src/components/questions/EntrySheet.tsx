@@ -5,25 +5,23 @@ import { StyleSheet, View } from 'react-native';
 import { QuestionCountFields } from '@/components/study/QuestionCountFields';
 import { TargetField } from '@/components/study/TargetField';
 import { Button } from '@/components/ui/Button';
-import { DateField } from '@/components/ui/DateField';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { useEntryForm } from '@/hooks/questions/useEntryForm';
 import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
-import { useToday } from '@/hooks/useToday';
 import { useTranslator } from '@/hooks/useTranslator';
 import type { QuestionEntry, StudyTarget } from '@/lib/records';
 import { SPACE } from '@/theme/metrics';
 
 import { RecentTargetChips } from './RecentTargetChips';
 import { SolvedShortcuts } from './SolvedShortcuts';
+import { StudyDateField } from './StudyDateField';
 
 type Props = { entry?: QuestionEntry; initialTarget?: StudyTarget; onClose: () => void };
 
 /** Edits `entry`, or adds an entry for `initialTarget`, which defaults to the last target. */
 export function EntrySheet({ entry, initialTarget, onClose }: Props): ReactElement {
   const { t } = useTranslator();
-  const today = useToday();
   const deleteWithUndo = useDeleteWithUndo();
   const { control, isDirty, submitForm } = useEntryForm({ entry, initialTarget, onSaved: onClose });
 
@@ -62,19 +60,7 @@ export function EntrySheet({ entry, initialTarget, onClose }: Props): ReactEleme
           />
         )}
       />
-      <Controller
-        control={control}
-        name="date"
-        render={({ field: { value, onChange }, fieldState }) => (
-          <DateField
-            label={t('questions.entry.date')}
-            value={value}
-            onChange={onChange}
-            maximumDate={today}
-            errorMessage={fieldState.error?.message}
-          />
-        )}
-      />
+      <StudyDateField control={control} name="date" />
       <Row>
         {entry && (
           <Button

@@ -1,4 +1,54 @@
 import type { mockExams as english } from '../en/mock-exams';
 import type { Translation } from '../string-types';
 
-export const mockExams: Translation<typeof english> = {};
+export const mockExams: Translation<typeof english> = {
+  title: 'Denemeler',
+  add: 'Deneme ekle',
+  untitled: '%{examType} denemesi',
+  examType: 'Sınav türü',
+  allExams: 'Tüm denemeler',
+  examCount: '%{count} deneme',
+  totalNet: 'Toplam net',
+  emptyTitle: 'Netlerini takip et',
+  emptyMessage: 'Her testin doğru ve yanlışını gir. Tane netini hesaplar, nasıl değiştiğini gösterir.',
+  addFirst: 'İlk denemeni ekle',
+  tests: {
+    turkish: 'Türkçe',
+    social: 'Sosyal Bilimler',
+    basicMath: 'Temel Matematik',
+    science: 'Fen Bilimleri',
+    literatureSocial1: 'Edebiyat ve Sosyal Bilimler-1',
+    social2: 'Sosyal Bilimler-2',
+    math: 'Matematik',
+    language: 'Yabancı Dil',
+    history: 'İnkılap Tarihi',
+    religion: 'Din Kültürü',
+    unknown: 'Diğer test',
+  },
+  noChange: 'Değişmedi',
+  trend: {
+    latest: 'Son %{examType} denemesi',
+    total: 'Toplam',
+    best: 'En yüksek net',
+    average: 'Ortalama net',
+    chartLabel: 'Denemelere göre net: %{values}',
+    singleExamHint: 'Net grafiği bir sonraki denemeyle oluşacak.',
+  },
+  detail: {
+    title: 'Deneme',
+    tests: 'Testlere göre net',
+    comparedWith: 'Önceki deneme: %{exam}',
+    firstExam: 'İlk %{examType} denemesi. Sonraki bununla karşılaştırılacak.',
+    delete: 'Denemeyi sil',
+    deleted: 'Deneme silindi',
+  },
+  form: {
+    addTitle: 'Yeni deneme',
+    editTitle: 'Denemeyi düzenle',
+    name: 'Deneme adı (isteğe bağlı)',
+    namePlaceholder: 'Yayın ya da deneme no',
+    hint: 'Çözmediğin testi boş bırakabilirsin.',
+    tooManyAnswers: 'Doğru ve yanlış toplamı en fazla %{max} olabilir.',
+    testRequired: 'En az bir testin sonucunu gir.',
+  },
+};

@@ -1,0 +1,52 @@
+import { useState, type ReactElement } from 'react';
+
+import { StudyDateField } from '@/components/questions/StudyDateField';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { ScreenScroll } from '@/components/ui/ScreenScroll';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useExamForm } from '@/hooks/mock-exams/useExamForm';
+import { useProfile } from '@/hooks/useProfile';
+import { useTranslator } from '@/hooks/useTranslator';
+import { EXAM_TYPES_BY_TRACK, type ExamType } from '@/lib/mock-exams/exam-formats';
+import type { ExamResult } from '@/lib/mock-exams/exam-results';
+
+import { TestInputsCard } from './TestInputsCard';
+
+type Props = { exam?: ExamResult; onSaved: (examId: string) => void };
+
+/** Edits `exam`, whose type is fixed, or adds an exam of one of the track's types. */
+export function MockExamForm({ exam, onSaved }: Props): ReactElement {
+  const { t } = useTranslator();
+  const examTypes = EXAM_TYPES_BY_TRACK[useProfile().examTrack];
+  const [examType, setExamType] = useState<ExamType>(exam?.examType ?? examTypes[0] ?? 'TYT');
+  const form = useExamForm({ exam, examType, onSaved });
+
+  return (
+    <ScreenScroll>
+      {!exam && examTypes.length > 1 && (
+        <SegmentedControl
+          label={t('mockExams.examType')}
+          options={examTypes.map((type) => ({ value: type, label: type }))}
+          value={examType}
+          onChange={setExamType}
+        />
+      )}
+      <TestInputsCard form={form} examType={examType} />
+      <Card>
+        <StudyDateField control={form.control} name="date" />
+        <FormTextField
+          control={form.control}
+          name="title"
+          label={t('mockExams.form.name')}
+          placeholder={t('mockExams.form.namePlaceholder')}
+          icon="document-text"
+          autoCapitalize="words"
+          returnKeyType="done"
+        />
+      </Card>
+      <Button label={t('common.save')} onPress={form.submitForm} />
+    </ScreenScroll>
+  );
+}

@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/Divider';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import type { ExamForm } from '@/hooks/mock-exams/useExamForm';
+import { useTranslator } from '@/hooks/useTranslator';
+import type { ExamType } from '@/lib/mock-exams/exam-formats';
+import { getExamNet } from '@/lib/mock-exams/exam-results';
+import { parseTestInput } from '@/services/mock-exams/exam-schema';
+import { SPACE } from '@/theme/metrics';
+
+import { ANSWER_INPUT_WIDTH } from './AnswerCountInput';
+import { TestInputRow } from './TestInputRow';
+
+const COLUMNS = [
+  { outcome: 'correct', color: 'success' },
+  { outcome: 'wrong', color: 'danger' },
+] as const;
+
+type Props = { form: ExamForm; examType: ExamType };
+
+/** A row of inputs for each test, above the total net of what was typed so far. */
+export function TestInputsCard({ form, examType }: Props): ReactElement {
+  const { t, formatNumber } = useTranslator();
+  const { control, tests } = form;
+  const inputs = useWatch({ control, name: 'tests' });
+  const sections = tests.flatMap((test) => parseTestInput(t, test, inputs[test.sectionKey])?.data ?? []);
+
+  return (
+    <Card>
+      <Row style={styles.columns}>
+        <Text variant="caption" color="textSubdued" style={styles.label}>
+          {t('mockExams.form.hint')}
+        </Text>
+        {COLUMNS.map(({ outcome, color }) => (
+          <Text
+            key={outcome}
+            aria-hidden
+            variant="caption"
+            color={color}
+            isCentered
+            maxFontSizeMultiplier={1.2}
+            style={styles.column}
+          >
+            {t(`common.counts.${outcome}`)}
+          </Text>
+        ))}
+      </Row>
+      {tests.map((test, testIndex) => (
+        <TestInputRow
+          key={test.sectionKey}
+          form={form}
+          examType={examType}
+          test={test}
+          nextTest={tests[testIndex + 1]}
+        />
+      ))}
+      <Divider />
+      <Row accessible>
+        <Text variant="button" style={styles.label}>
+          {t('mockExams.totalNet')}
+        </Text>
+        <Text variant="title" color="primary">
+          {sections.length > 0 ? formatNumber(getExamNet({ examType, sections })) : '—'}
+        </Text>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { alignItems: 'flex-end', marginBottom: -SPACE.xs },
+  column: { width: ANSWER_INPUT_WIDTH },
+  label: { flex: 1 },
+});
