@@ -15,6 +15,11 @@ export function retryRefusedRow(store: AccountStore, { collection, record }: Que
 /** Drops the local version and rewinds the cursor, so that the next sync restores the server's version, if any. */
 export function discardRefusedRow(store: AccountStore, { collection, record }: QueuedRow): void {
   const checkpoint = store.getValue(SYNC_CHECKPOINT);
-  store.setValue(SYNC_CHECKPOINT, { ...checkpoint, cursor: checkpoint.cursor?.replace(/:\d+$/, ':0') ?? null });
+  store.setValue(SYNC_CHECKPOINT, {
+    ...checkpoint,
+    cursor: checkpoint.cursor?.replace(/:\d+$/, ':0') ?? null,
+    // Without a profile, setup would open and overwrite the stored one; a null time returns to the first sync instead.
+    lastSyncAtMs: collection === 'profiles' ? null : checkpoint.lastSyncAtMs,
+  });
   store.removeRow(collection, record.id);
 }

@@ -124,7 +124,7 @@ export class SyncEngine {
     store.setValue(SYNC_CHECKPOINT, {
       cursor: wasCursorRewound ? checkpoint.cursor : response.cursor,
       serverClockOffsetMs: Date.parse(response.serverTime) - nowMs,
-      lastSyncAtMs: response.hasMore ? checkpoint.lastSyncAtMs : nowMs,
+      lastSyncAtMs: response.hasMore || wasCursorRewound ? checkpoint.lastSyncAtMs : nowMs,
     });
   }
 
