@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/Button';
 import { MascotMessage } from '@/components/ui/MascotMessage';
 import { ScreenScroll } from '@/components/ui/ScreenScroll';
 import { useRequestCode } from '@/hooks/auth/useRequestCode';
-import { useServices } from '@/hooks/useServices';
+import { useAccountEmail } from '@/hooks/settings/useAccountEmail';
 import { useTranslator } from '@/hooks/useTranslator';
 
 import { CodeView } from './CodeView';
@@ -14,7 +13,7 @@ import { SignInErrorBanner } from './SignInErrorBanner';
 /** Replaces an expired token. The address is fixed, because the local data belongs to it. */
 export function RenewView(): ReactElement {
   const { t } = useTranslator();
-  const email = useStore(useServices().device.settings, (settings) => settings.account?.email ?? '');
+  const email = useAccountEmail();
   const codeRequest = useRequestCode();
   if (codeRequest.isSuccess) return <CodeView email={email} />;
 

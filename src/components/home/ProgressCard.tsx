@@ -7,15 +7,16 @@ import { Divider } from '@/components/ui/Divider';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { useTranslator } from '@/hooks/useTranslator';
 import type { DayProgress } from '@/lib/day-progress';
 import { SPACE } from '@/theme/metrics';
 
 import { StreakStrip } from './StreakStrip';
 
-type Props = { progress: DayProgress };
+type Props = { progress: DayProgress; onEditGoal: () => void };
 
-export function ProgressCard({ progress: { minutes, totals, goal, streak } }: Props): ReactElement {
+export function ProgressCard({ progress: { minutes, totals, goal, streak }, onEditGoal }: Props): ReactElement {
   const { t } = useTranslator();
   const ringSize = useWindowDimensions().width < 360 ? 112 : 124;
   const rings = [
@@ -25,7 +26,8 @@ export function ProgressCard({ progress: { minutes, totals, goal, streak } }: Pr
 
   return (
     <Card>
-      <Row>
+      {/* Not a screen reader stop, which would hide the rings' values; Settings has the same action. */}
+      <Touchable accessible={false} role={undefined} onPress={onEditGoal} style={styles.rings}>
         {rings.map(({ icon, ...ring }) => (
           <View key={ring.metric} style={styles.ring}>
             <GoalRing {...ring} size={ringSize} />
@@ -37,7 +39,7 @@ export function ProgressCard({ progress: { minutes, totals, goal, streak } }: Pr
             </Row>
           </View>
         ))}
-      </Row>
+      </Touchable>
       <Divider />
       <StreakStrip streak={streak} />
     </Card>
@@ -45,5 +47,6 @@ export function ProgressCard({ progress: { minutes, totals, goal, streak } }: Pr
 }
 
 const styles = StyleSheet.create({
+  rings: { flexDirection: 'row', gap: SPACE.sm },
   ring: { flex: 1, alignItems: 'center', gap: SPACE.sm },
 });

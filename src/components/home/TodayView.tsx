@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
+import { GoalSheet } from '@/components/settings/GoalSheet';
 import { MascotMessage } from '@/components/ui/MascotMessage';
 import { ScreenScroll } from '@/components/ui/ScreenScroll';
 import { useTodayProgress } from '@/hooks/useTodayProgress';
@@ -12,18 +12,20 @@ import { ProgressCard } from './ProgressCard';
 export function TodayView(): ReactElement {
   const { t } = useTranslator();
   const progress = useTodayProgress();
+  const [isGoalSheetOpen, setIsGoalSheetOpen] = useState(false);
 
   return (
     <ScreenScroll isRefreshable>
       <FocusHero progress={progress} />
-      <ProgressCard progress={progress} />
+      <ProgressCard progress={progress} onEditGoal={() => setIsGoalSheetOpen(true)} />
       {progress.goal === null && (
         <MascotMessage
           title={t('home.noGoal.title')}
           message={t('home.noGoal.message')}
-          action={{ label: t('home.noGoal.action'), onPress: () => router.navigate('/settings') }}
+          action={{ label: t('home.noGoal.action'), onPress: () => setIsGoalSheetOpen(true) }}
         />
       )}
+      {isGoalSheetOpen && <GoalSheet onClose={() => setIsGoalSheetOpen(false)} />}
     </ScreenScroll>
   );
 }

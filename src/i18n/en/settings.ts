@@ -1,1 +1,101 @@
-export const settings = {};
+export const settings = {
+  sections: { study: 'Study', appearance: 'Appearance', alerts: 'Staying on track', data: 'Data', account: 'Account' },
+  hero: { editName: 'Edit name', streak: 'Day streak', hours: 'Hours' },
+  goal: {
+    title: 'Daily goal',
+    hint: 'A new goal applies from today. Earlier days keep the goal they had.',
+  },
+  timer: { title: 'Timer', summary: '%{work} min focus · %{shortBreak} min break' },
+  coaches: { title: 'My coaches', summary: 'Add a coach with an invite code' },
+  widgets: { title: 'Widgets', summary: 'See your progress without opening Tane' },
+  theme: { title: 'Theme', playful: 'Playful', neon: 'Neon' },
+  reminder: {
+    title: 'Daily reminder',
+    off: 'Off',
+    summary: 'Every day at %{time}',
+    toggle: 'Remind me to study',
+    hint: 'Skipped on days when you’ve already reached your goal.',
+    time: 'Time',
+  },
+  notifications: {
+    title: 'Notifications',
+    granted: 'On',
+    undetermined: 'Not turned on yet. Tap to allow them.',
+    denied: 'Off, so alerts show only while Tane is open. Tap to turn them on in your phone’s settings.',
+  },
+  role: {
+    title: 'Role',
+    switchTo: { student: 'Switch to student', coach: 'Switch to coach' },
+    hint: 'Your study data is kept, and you can switch back.',
+    changed: { student: 'You’re now a student', coach: 'You’re now a coach' },
+    hasLinks: {
+      student: 'You still have a coach. Remove your coaches first, then switch.',
+      coach: 'You still have students. Remove them first, then switch.',
+    },
+  },
+  deletion: {
+    title: 'Delete account',
+    summary: 'Remove your account and all its data',
+    heading: 'Delete your account?',
+    consequences: {
+      student:
+        'Your study history, streak, subjects, tasks, flashcards and messages are deleted from Tane and from all your devices. Your coaches lose access.',
+      coach:
+        'Your profile and messages are deleted from Tane and from all your devices. Your students keep the tasks you assigned.',
+    },
+    acknowledgement: 'I understand that this can’t be undone',
+    confirm: 'Delete my account',
+    done: 'Your account was deleted',
+  },
+  export: {
+    title: 'Export',
+    summary: 'CSV files for Excel or Sheets',
+    language: 'File language',
+    languageHint: 'Pick the language of your Excel, so that the file opens in columns.',
+    rowCount: { one: '%{count} record', other: '%{count} records' },
+    empty: 'Nothing to export yet',
+    failed: 'Couldn’t share the file. Check your free space and try again.',
+    collections: { focusSessions: 'Study sessions', questionEntries: 'Question log', mockExams: 'Mock exams' },
+    fileNames: { focusSessions: 'sessions', questionEntries: 'questions', mockExams: 'mock-exams' },
+    columns: {
+      date: 'Date',
+      start: 'Start',
+      end: 'End',
+      subject: 'Subject',
+      topic: 'Topic',
+      minutes: 'Minutes',
+      source: 'Recorded with',
+      note: 'Note',
+      examType: 'Exam',
+      title: 'Name',
+      section: 'Test',
+    },
+    sources: { timer: 'Pomodoro', stopwatch: 'Stopwatch', manual: 'Added by hand' },
+  },
+  privacy: {
+    title: 'Privacy',
+    summary: 'What is stored, and who sees it',
+    headline: 'Your data is yours',
+    promise: 'Tane has no ads and no tracking.',
+    device: {
+      title: 'On this phone',
+      body: 'A copy of your data, so that Tane works offline. Signing out removes it.',
+    },
+    server: {
+      title: 'On Tane’s server',
+      body: 'Your email address, name, settings and time zone; subjects, study sessions, questions, mock exams, tasks, saved flashcards, quiz results and messages; and a token for sending notifications to your phone.',
+    },
+    coach: {
+      title: 'What a coach sees',
+      body: 'Only a coach who was given an invite code sees a student’s name, goals, study time, results, topic progress and tasks. A coach never sees email addresses, session notes, flashcards, quizzes or AI notes. Removing a coach ends their access at once.',
+    },
+    ai: {
+      title: 'AI stays on your phone',
+      body: 'Your notes, prompts, daily tips and weekly summaries never leave this phone. Only the flashcards and quiz results that you save are synced.',
+    },
+    deletion: {
+      title: 'Leaving Tane',
+      body: 'Deleting your account removes your data from the server and this phone at once, and from your other devices when they next connect.',
+    },
+  },
+};

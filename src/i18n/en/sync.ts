@@ -1,1 +1,56 @@
-export const sync = {};
+export const sync = {
+  title: 'Sync',
+  states: {
+    synced: { title: 'Everything is synced', message: 'Your work is saved to your account.' },
+    pending: { title: 'Sending your changes', message: 'They’re already saved on this phone.' },
+    offline: {
+      title: 'You’re offline',
+      message: 'Keep going. Changes are saved on this phone and sync when you reconnect.',
+    },
+    failing: {
+      title: 'Sync is delayed',
+      message: 'There’s a problem on our side. Changes are saved on this phone, and Tane keeps trying.',
+    },
+    tokenExpired: {
+      title: 'Sync is paused',
+      message: 'Changes are saved on this phone and sync once you sign in again.',
+    },
+    refused: {
+      title: 'Some changes didn’t sync',
+      message: 'They’re only on this phone. Try them again, or discard them.',
+    },
+  },
+  lastSync: 'Last sync',
+  pendingCount: 'Waiting to sync',
+  syncNow: 'Sync now',
+  refused: {
+    title: 'Not synced (%{count})',
+    retryAll: 'Try all again',
+    deleted: 'deleted',
+    discard: 'Discard',
+    discardTitle: 'Discard this change?',
+    discardMessage: 'It’s removed from this phone. If your account has an earlier version, that one comes back.',
+  },
+  reasons: {
+    invalid_record: 'It has a value that Tane can’t accept. Edit it, and it will be sent again.',
+    clock_skew: 'This phone’s clock is wrong. Correct it and try again.',
+    parent_missing: 'The subject, topic, task or deck it belongs to hasn’t reached your account.',
+    forbidden: 'Your account isn’t allowed to make this change.',
+    request_refused: 'Tane’s server turned it down. Update the app and try again.',
+  },
+  collections: {
+    profiles: 'Profile and settings',
+    goalRevisions: 'Daily goal',
+    subjects: 'Subject',
+    topics: 'Topic',
+    focusSessions: 'Study session',
+    questionEntries: 'Solved questions',
+    mockExams: 'Mock exam',
+    tasks: 'Task',
+    taskCompletions: 'Task status',
+    notifications: 'Notification',
+    decks: 'Deck',
+    cards: 'Flashcard',
+    quizAttempts: 'Quiz result',
+  },
+};

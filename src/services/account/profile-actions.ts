@@ -1,8 +1,18 @@
 import type { DailyGoal } from '@/lib/goals';
 import { deriveId } from '@/lib/ids';
 import { toLocalDate } from '@/lib/local-date';
-import type { ProfileFields } from '@/lib/profile';
+import { DEFAULT_PROFILE, type ProfileFields } from '@/lib/profile';
+import type { ExamChoice } from '@/lib/setup/exam-choice';
 import type { Services } from '@/services/create-services';
+
+/** Keeps the language and theme that the device showed before. Writing the profile ends the `setup` phase. */
+export function createProfile(
+  { records, store, device }: Services,
+  fields: Pick<ProfileFields, 'displayName' | 'role'> & Partial<ExamChoice>,
+): void {
+  const { language, theme } = device.settings.getState();
+  records.saveRecord('profiles', store.getAccountId(), { ...DEFAULT_PROFILE, language, theme, ...fields });
+}
 
 /** The role is absent because only the server changes it. */
 export function updateProfile({ records, store }: Services, changes: Partial<Omit<ProfileFields, 'role'>>): void {
