@@ -1,22 +1,19 @@
+// First, because @bacons/apple-targets reads the `expo` global while it loads.
 import 'expo';
 
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { TextInput } from 'react-native';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 
 import { createNativeAdapters } from '@/native-adapters';
 import { registerApp } from '@/register-app';
 
-Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
-const adapters = createNativeAdapters();
-registerApp(
-  {
-    ...adapters,
-    tokenStorage: {
-      readToken: () => AsyncStorage.getItem('dev/token'),
-      writeToken: (token) => AsyncStorage.setItem('dev/token', token),
-      deleteToken: () => AsyncStorage.removeItem('dev/token'),
-    },
-    notifier: { ...adapters.notifier, clearAll: () => Promise.resolve() },
-  },
-  'http://localhost:4900',
-);
+import { startPreview } from './preview/start-preview';
+
+/** By default the API runs on the computer that serves the bundle. */
+function getApiUrl(metroHost: string): string {
+  const { hostname } = new URL(`http://${metroHost}`);
+  return process.env.EXPO_PUBLIC_API_URL ?? `http://${hostname}:${process.env.EXPO_PUBLIC_DEV_API_PORT ?? 4000}`;
+}
+
+if (Platform.OS === 'web') startPreview(getApiUrl(window.location.host));
+else registerApp(createNativeAdapters(), getApiUrl(Constants.expoConfig?.hostUri ?? 'localhost'));

@@ -1,0 +1,41 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+// Set here, before any worker starts: inside a test, assigning `TZ` has no effect.
+process.env.TZ = 'Europe/Istanbul';
+
+const [untransformedPackages, ...untransformedPlugins] = transformIgnorePatterns;
+
+const sharedOptions = {
+  roots: ['<rootDir>/app', '<rootDir>/src', '<rootDir>/test'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@assets/(.*)$': '<rootDir>/assets/$1' },
+  // These packages are published as ES modules only.
+  transformIgnorePatterns: [
+    untransformedPackages.replace('(?!(', '(?!(uuid|@shopify/flash-list|'),
+    ...untransformedPlugins,
+  ],
+};
+
+function createPlatformProject(platform) {
+  return {
+    ...sharedOptions,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/**/*.test.tsx', '<rootDir>/test/**/*.native.test.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/native-setup.ts'],
+  };
+}
+
+module.exports = {
+  testTimeout: 180_000,
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: 'node',
+      testMatch: ['<rootDir>/test/**/*.test.ts'],
+      testPathIgnorePatterns: ['\\.native\\.test\\.ts$', '<rootDir>/test/integration/'],
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+    { ...sharedOptions, displayName: 'integration', testMatch: ['<rootDir>/test/integration/**/*.test.ts'] },
+  ],
+};
