@@ -8,9 +8,9 @@ const [untransformedPackages, ...untransformedPlugins] = transformIgnorePatterns
 const sharedOptions = {
   roots: ['<rootDir>/app', '<rootDir>/src', '<rootDir>/test'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@assets/(.*)$': '<rootDir>/assets/$1' },
-  // These packages are published as ES modules only.
+  // These packages ship ES modules or uncompiled worklets.
   transformIgnorePatterns: [
-    untransformedPackages.replace('(?!(', '(?!(uuid|@shopify/flash-list|'),
+    untransformedPackages.replace('(?!(', '(?!(uuid|@shopify/flash-list|@gorhom/|'),
     ...untransformedPlugins,
   ],
 };

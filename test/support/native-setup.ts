@@ -10,6 +10,10 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+jest.mock('expo-audio', () => {
+  const player = { play: jest.fn(), seekTo: jest.fn(async () => undefined), remove: jest.fn() };
+  return { useAudioPlayer: () => player, createAudioPlayer: () => player, setAudioModeAsync: async () => undefined };
+});
 
 // Jest computes no layout, and FlashList renders only the rows that fit the measured size.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
