@@ -2,6 +2,8 @@ import eslint from '@eslint/js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescriptEslint from 'typescript-eslint';
 
+import manifest from './package.json' with { type: 'json' };
+
 export default defineConfig(
   globalIgnores(['dist/']),
   {
@@ -20,7 +22,7 @@ export default defineConfig(
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: [{ regex: '/(dev|test|benchmarks)/', message: 'Production code must not import tooling.' }] },
+        { paths: Object.keys(manifest.devDependencies), patterns: [{ regex: '/(dev|test|benchmarks)/', message: 'Production code must not import tooling.' }] },
       ],
     },
   },

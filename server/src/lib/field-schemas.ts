@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+const MAX_KEY_LENGTH = 40;
 const MIN_DATE = '1970-01-01';
 const END_DATE = '3000-01-01';
 const DATE_RANGE_MESSAGE = `Must be on or after ${MIN_DATE} and before ${END_DATE}`;
@@ -48,5 +49,18 @@ export function createListSchema<Item>(item: z.ZodType<Item>, minLength: number,
   return z.preprocess(
     (value) => (Array.isArray(value) ? value.slice(0, maxLength + 1) : value),
     z.array(item).min(minLength).max(maxLength),
+  );
+}
+
+/** Returns a schema for a map of texts, which counts the keys before it validates any of them. */
+export function createTextMapSchema(maxKeyCount: number, maxValueLength: number): z.ZodType<Record<string, string>> {
+  return z.preprocess(
+    (value, context) => {
+      if (value instanceof Object && Object.keys(value).length > maxKeyCount) {
+        context.addIssue(`Must have at most ${maxKeyCount} keys`);
+      }
+      return value;
+    },
+    z.record(createTextSchema(1, MAX_KEY_LENGTH), createTextSchema(0, maxValueLength)),
   );
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import {
   createListSchema,
+  createTextMapSchema,
   createTextSchema,
   dateSchema,
   idSchema,
@@ -156,9 +157,7 @@ const notificationSchema = z
   .object({
     ...recordFields,
     kind: z.enum(['reminder', 'task_assigned', 'message', 'coach_linked']),
-    parameters: z
-      .record(createTextSchema(1, 40), createTextSchema(0, 1000))
-      .refine((parameters) => Object.keys(parameters).length <= 10, 'Must have at most 10 keys'),
+    parameters: createTextMapSchema(10, 1000),
     readAt: timestampSchema.nullable(),
   })
   .meta({ id: 'Notification' });
