@@ -13,13 +13,17 @@ import { SPACE } from '@/theme/metrics';
 
 import { StarterSubjectRow } from './StarterSubjectRow';
 
-type Props = { starterList: StarterList };
+type Props = {
+  starterList: StarterList;
+  /** For a parent that has already asked for the YKS field. */
+  isFieldHidden?: boolean;
+};
 
 /** The choice of list and its subjects. The parent supplies the column and the button that imports them. */
-export function StarterListPreview({ starterList }: Props): ReactElement {
+export function StarterListPreview({ starterList, isFieldHidden }: Props): ReactElement {
   const { t } = useTranslator();
   const { examTrack, options, selectedCount, setSelection } = starterList;
-  const hasListChoice = examTrack === 'YKS' || examTrack === 'School';
+  const hasListChoice = (examTrack === 'YKS' && !isFieldHidden) || examTrack === 'School';
 
   return (
     <>

@@ -1,6 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { useScreenPadding } from '@/hooks/useScreenPadding';
@@ -9,14 +9,20 @@ import { SIZES, SPACE } from '@/theme/metrics';
 /** Leaves room for an error line and a button between the focused field and the keyboard. */
 const KEYBOARD_OFFSET = 2 * SIZES.control + SPACE.lg;
 
-type Props = { children: ReactNode; isRefreshable?: boolean; contentStyle?: StyleProp<ViewStyle> };
+type Props = {
+  children: ReactNode;
+  isRefreshable?: boolean;
+  contentStyle?: StyleProp<ViewStyle>;
+  ref?: Ref<KeyboardAwareScrollViewRef>;
+};
 
 /** A screen's scrolling column of cards. */
-export function ScreenScroll({ children, isRefreshable, contentStyle }: Props): ReactElement {
+export function ScreenScroll({ children, isRefreshable, contentStyle, ref }: Props): ReactElement {
   const padding = useScreenPadding();
   const refreshControl = useRefreshControl();
   return (
     <KeyboardAwareScrollView
+      ref={ref}
       bottomOffset={KEYBOARD_OFFSET}
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}

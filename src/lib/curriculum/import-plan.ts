@@ -1,12 +1,10 @@
 import { deriveId } from '@/lib/ids';
 import type { FieldsOf, Language, Subject, Topic } from '@/lib/records';
 import { getNextOrder } from '@/lib/subjects/ordering';
+import type { StoredCatalog } from '@/lib/subjects/topic-progress';
 import { foldText } from '@/lib/text-search';
 
 import type { CurriculumSubject, CurriculumTopic } from './curriculum';
-
-/** A student's subjects and topics, deleted ones included. */
-export type StoredCatalog = { subjects: readonly Subject[]; topics: readonly Topic[] };
 
 /** What importing one curriculum subject would write. */
 export type ImportPlan = {

@@ -1,5 +1,10 @@
 type OrderedItem = { id: string; order: number };
 
+/** Two devices can assign the same `order`; the id breaks the tie alike on both. */
+export function compareByOrder(left: OrderedItem, right: OrderedItem): number {
+  return left.order - right.order || (left.id < right.id ? -1 : 1);
+}
+
 /** Returns the `order` that puts a new item after all of `items`. */
 export function getNextOrder(items: readonly OrderedItem[]): number {
   return Math.max(-1, ...items.map((item) => item.order)) + 1;

@@ -1,6 +1,7 @@
 import type { GoalHistory } from '@/lib/goals';
 import { memoizeByIdentity } from '@/lib/memoize';
 import type { CollectionName, GoalRevision, Profile, RecordOf, Subject, Topic } from '@/lib/records';
+import { compareByOrder } from '@/lib/subjects/ordering';
 
 import type { AccountState } from './account-state';
 import { findRow, listRows, type Table } from './table';
@@ -31,11 +32,6 @@ export function selectRecord<Name extends CollectionName>(
 
 export function selectProfile(state: AccountState): Profile | undefined {
   return selectRecord(state, 'profiles', state.accountId);
-}
-
-/** Two devices can assign the same `order`; the id breaks the tie alike on both. */
-function compareByOrder(left: Subject | Topic, right: Subject | Topic): number {
-  return left.order - right.order || (left.id < right.id ? -1 : 1);
 }
 
 const sortSubjects = memoizeByIdentity((subjects: readonly Subject[]) => [...subjects].sort(compareByOrder));

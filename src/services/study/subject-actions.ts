@@ -1,6 +1,6 @@
-import type { Subject } from '@/lib/records';
+import type { Subject, Topic } from '@/lib/records';
 import { suggestColorIndex, suggestSubjectIcon } from '@/lib/subject-style';
-import { getNextOrder } from '@/lib/subjects/ordering';
+import { getNextOrder, getReorderPatches } from '@/lib/subjects/ordering';
 import type { Services } from '@/services/create-services';
 import { selectSubjects, selectTopicsBySubjectId } from '@/services/storage/record-selectors';
 
@@ -24,4 +24,17 @@ export function createSubject(
 export function createTopic({ records, store }: Services, subjectId: string, name: string): string {
   const topics = selectTopicsBySubjectId(store.getState()).get(subjectId) ?? [];
   return records.createRecord('topics', { subjectId, name, order: getNextOrder(topics), status: 'not_started' });
+}
+
+export function moveSubject({ records, store }: Services, subjectId: string, targetIndex: number): void {
+  records.updateRecords('subjects', getReorderPatches(selectSubjects(store.getState()), subjectId, targetIndex));
+}
+
+export function moveTopic(
+  { records, store }: Services,
+  { id, subjectId }: Pick<Topic, 'id' | 'subjectId'>,
+  targetIndex: number,
+): void {
+  const topics = selectTopicsBySubjectId(store.getState()).get(subjectId) ?? [];
+  records.updateRecords('topics', getReorderPatches(topics, id, targetIndex));
 }

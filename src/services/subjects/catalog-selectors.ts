@@ -1,6 +1,6 @@
-import type { StoredCatalog } from '@/lib/curriculum/import-plan';
 import { memoizeByIdentity } from '@/lib/memoize';
 import type { Subject, Topic } from '@/lib/records';
+import type { StoredCatalog } from '@/lib/subjects/topic-progress';
 import type { AccountState } from '@/services/storage/account-state';
 import { listRows, type Table } from '@/services/storage/table';
 
