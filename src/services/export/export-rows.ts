@@ -2,7 +2,10 @@ import { lightFormat } from 'date-fns';
 
 import type { StringKey, Translate } from '@/i18n/translate';
 import type { CsvRow } from '@/lib/export/csv';
-import { getNet, getWrongCount, type QuestionCounts } from '@/lib/question-counts';
+import { getExamTest } from '@/lib/mock-exams/exam-formats';
+import { getExamNet } from '@/lib/mock-exams/exam-results';
+import { getWrongCount, type QuestionCounts } from '@/lib/question-counts';
+import { compareNewestFirst } from '@/lib/questions/record-order';
 import type { StudyTarget } from '@/lib/records';
 import type { AccountState } from '@/services/storage/account-state';
 import { selectRecord, selectRecords } from '@/services/storage/record-selectors';
@@ -40,10 +43,6 @@ const HEADERS: Record<ExportCollection, readonly StringKey[]> = {
   ],
 };
 
-function sortByKey<Item>(items: readonly Item[], getKey: (item: Item) => string): Item[] {
-  return [...items].sort((left, right) => (getKey(left) < getKey(right) ? -1 : 1));
-}
-
 function listCountCells(counts: QuestionCounts): CsvRow {
   return [counts.solved, counts.correct, getWrongCount(counts), counts.blankCount];
 }
@@ -53,7 +52,9 @@ function listTargetCells(state: AccountState, { subjectId, topicId }: StudyTarge
 }
 
 function listSessionRows(state: AccountState, t: Translate): CsvRow[] {
-  const sessions = sortByKey(selectRecords(state, 'focusSessions'), ({ localDate, endedAt }) => localDate + endedAt);
+  const sessions = [...selectRecords(state, 'focusSessions')].sort((left, right) =>
+    left.endedAt < right.endedAt ? -1 : 1,
+  );
   return sessions.map((session) => [
     session.localDate,
     ...listTargetCells(state, session),
@@ -66,20 +67,20 @@ function listSessionRows(state: AccountState, t: Translate): CsvRow[] {
 }
 
 function listEntryRows(state: AccountState): CsvRow[] {
-  const entries = sortByKey(selectRecords(state, 'questionEntries'), ({ date, createdAt }) => date + createdAt);
+  const entries = [...selectRecords(state, 'questionEntries')].sort(compareNewestFirst).reverse();
   return entries.map((entry) => [entry.date, ...listTargetCells(state, entry), ...listCountCells(entry)]);
 }
 
 function listMockExamRows(state: AccountState, t: Translate): CsvRow[] {
-  const exams = sortByKey(selectRecords(state, 'mockExams'), ({ date, createdAt }) => date + createdAt);
+  const exams = [...selectRecords(state, 'mockExams')].sort(compareNewestFirst).reverse();
   return exams.flatMap(({ date, examType, title, sections }) =>
     sections.map((section) => [
       date,
       examType,
       title,
-      section.sectionKey,
+      t(`mockExams.tests.${getExamTest(section).name}`),
       ...listCountCells(section),
-      getNet(section, examType === 'LGS' ? 'LGS' : 'YKS') ?? '',
+      getExamNet({ examType, sections: [section] }),
     ]),
   );
 }
