@@ -15,7 +15,7 @@ type SessionStatus = {
 };
 
 type Dependencies = {
-  adapters: Pick<Adapters, 'tokenStorage' | 'notifier'>;
+  adapters: Pick<Adapters, 'tokenStorage' | 'notifier' | 'sharing'>;
   device: DeviceStore;
   store: AccountStore;
   queryClient: QueryClient;
@@ -88,6 +88,10 @@ export class AccountSession {
     await store.clearAccounts();
     this.status.setState({ isTokenExpired: false });
     queryClient.removeQueries();
-    await Promise.all([adapters.tokenStorage.deleteToken(), adapters.notifier.clearAll()]);
+    await Promise.all([
+      adapters.tokenStorage.deleteToken(),
+      adapters.notifier.clearAll(),
+      adapters.sharing.deleteSharedFiles(),
+    ]);
   }
 }

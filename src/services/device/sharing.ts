@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
@@ -6,7 +6,11 @@ import { Share } from 'react-native';
 export type Sharing = {
   shareText: (text: string) => Promise<void>;
   shareCsvFile: (fileName: string, content: string) => Promise<void>;
+  /** A file stays in the cache after it is shared, since the receiving app may read it later. */
+  deleteSharedFiles: () => Promise<void>;
 };
+
+const DIRECTORY_NAME = 'exports';
 
 export const nativeSharing: Sharing = {
   async shareText(text) {
@@ -14,8 +18,15 @@ export const nativeSharing: Sharing = {
   },
 
   async shareCsvFile(fileName, content) {
-    const file = new File(Paths.cache, fileName);
+    const directory = new Directory(Paths.cache, DIRECTORY_NAME);
+    directory.create({ idempotent: true });
+    const file = new File(directory, fileName);
     file.write(content);
     await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
+  },
+
+  async deleteSharedFiles() {
+    const directory = new Directory(Paths.cache, DIRECTORY_NAME);
+    if (directory.exists) directory.delete();
   },
 };
