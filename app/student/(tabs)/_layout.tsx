@@ -1,6 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 
+import { TimerBar } from '@/components/timer/TimerBar';
 import { FloatingTabBar } from '@/components/ui/FloatingTabBar';
 import type { TabItem } from '@/components/ui/TabButton';
 import { useTranslator } from '@/hooks/useTranslator';
@@ -23,10 +24,17 @@ export default function StudentTabsLayout(): ReactElement {
   return (
     <Tabs
       screenOptions={{ headerShown: false, freezeOnBlur: true }}
-      tabBar={(props) => <FloatingTabBar {...props} tabs={tabs} />}
+      tabBar={(props) => (
+        <FloatingTabBar
+          {...props}
+          tabs={tabs}
+          accessory={props.state.routeNames[props.state.index] !== 'focus' && <TimerBar />}
+        />
+      )}
     >
       <Tabs.Screen name="today" />
       <Tabs.Screen name="questions" />
+      <Tabs.Screen name="focus" />
     </Tabs>
   );
 }

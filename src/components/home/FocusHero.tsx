@@ -4,18 +4,23 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ExamCountdownTag } from '@/components/curriculum/ExamCountdownTag';
 import { TargetSheet } from '@/components/study/TargetSheet';
+import { getTimerAppearance } from '@/components/timer/timer-appearance';
 import { Button } from '@/components/ui/Button';
 import { HeroCard } from '@/components/ui/HeroCard';
+import type { IconName } from '@/components/ui/Icon';
 import { Mascot } from '@/components/ui/Mascot';
 import { Text } from '@/components/ui/Text';
 import { useTargetDetails } from '@/hooks/study/useTargetDetails';
+import { useStartFocus } from '@/hooks/timer/useStartFocus';
+import { useTimerState } from '@/hooks/timer/useTimerState';
 import { useAccountState } from '@/hooks/useAccountState';
 import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
 import type { Translate } from '@/i18n/translate';
 import type { DayProgress } from '@/lib/day-progress';
-import { selectLastTarget, setLastTarget } from '@/services/study/last-target';
+import { setLastTarget } from '@/services/study/last-target';
+import { selectTimerTarget } from '@/services/timer/timer-selectors';
 import { SPACE } from '@/theme/metrics';
 
 type Props = { progress: DayProgress };
@@ -32,10 +37,21 @@ export function FocusHero({ progress }: Props): ReactElement {
   const { t } = useTranslator();
   const { isDark } = useTheme();
   const mascotSize = useWindowDimensions().width < 360 ? 84 : 124;
-  const target = useAccountState(selectLastTarget);
+  const target = useAccountState(selectTimerTarget);
+  const timerState = useTimerState();
+  const startFocus = useStartFocus();
   const { label: targetLabel } = useTargetDetails(target);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const buttonProps = { variant: isDark ? 'primary' : 'surface', style: styles.button } as const;
+
+  function getAction(): { icon: IconName; label: string; onPress: () => void } {
+    if (timerState.phase) {
+      return { icon: 'timer', label: t('timer.controls.openTimer'), onPress: () => router.navigate('/student/focus') };
+    }
+    if (target) return { icon: 'play', label: t('home.hero.startFocus'), onPress: startFocus };
+    return { icon: 'add', label: t('home.hero.addSubject'), onPress: () => setIsPickerOpen(true) };
+  }
+
+  const idlePose = progress.isGoalMet ? 'success' : 'idle';
 
   return (
     <HeroCard style={styles.card}>
@@ -47,18 +63,9 @@ export function FocusHero({ progress }: Props): ReactElement {
         <Text variant="caption" color="onHero" numberOfLines={2}>
           {target ? targetLabel : t('home.hero.firstSubjectMessage')}
         </Text>
-        {target ? (
-          <Button
-            {...buttonProps}
-            icon="play"
-            label={t('home.hero.startFocus')}
-            onPress={() => router.navigate('/student/focus')}
-          />
-        ) : (
-          <Button {...buttonProps} icon="add" label={t('home.hero.addSubject')} onPress={() => setIsPickerOpen(true)} />
-        )}
+        <Button {...getAction()} variant={isDark ? 'primary' : 'surface'} style={styles.button} />
       </View>
-      <Mascot pose={progress.isGoalMet ? 'success' : 'idle'} size={mascotSize} />
+      <Mascot pose={timerState.phase ? getTimerAppearance(timerState).pose : idlePose} size={mascotSize} />
       {isPickerOpen && (
         <TargetSheet
           target={null}

@@ -17,6 +17,7 @@ export const timer = {
   controls: {
     start: 'Start',
     startBreak: 'Start break',
+    startNext: 'Start the next block now',
     pause: 'Pause',
     resume: 'Resume',
     skip: 'Skip',
@@ -33,7 +34,7 @@ export const timer = {
     shortBreak: { title: 'Rest your eyes', message: 'Stand up, drink some water and look out of the window.' },
     longBreak: { title: 'You finished a full cycle', message: 'Leave your desk, take a walk or have a snack.' },
   },
-  today: { title: 'Today', empty: 'Your sessions will line up here.', history: 'History' },
+  today: { empty: 'Your sessions will line up here.', history: 'History' },
   desk: { open: 'Desk mode', close: 'Leave desk mode' },
   stopDialog: {
     title: 'Stop this block?',
@@ -42,6 +43,7 @@ export const timer = {
     discard: 'Discard block',
     cancel: 'Keep going',
   },
+  endCycleDialog: { title: 'End this cycle?', message: 'Your next block starts a new one.', confirm: 'End cycle' },
   switchTarget: {
     title: 'A block is already under way',
     message: 'Move it, with its time and questions, to the subject you just chose?',

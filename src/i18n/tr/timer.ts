@@ -20,6 +20,7 @@ export const timer: Translation<typeof english> = {
   controls: {
     start: 'Başlat',
     startBreak: 'Molayı başlat',
+    startNext: 'Sonraki tura şimdi başla',
     pause: 'Duraklat',
     resume: 'Devam et',
     skip: 'Atla',
@@ -36,7 +37,7 @@ export const timer: Translation<typeof english> = {
     shortBreak: { title: 'Gözlerini dinlendir', message: 'Ayağa kalk, su iç, biraz pencereden dışarı bak.' },
     longBreak: { title: 'Bütün turları bitirdin', message: 'Masadan kalk, biraz yürü ya da bir şeyler atıştır.' },
   },
-  today: { title: 'Bugün', empty: 'Çalışmaların burada sıralanacak.', history: 'Geçmiş' },
+  today: { empty: 'Çalışmaların burada sıralanacak.', history: 'Geçmiş' },
   desk: { open: 'Masa modu', close: 'Masa modundan çık' },
   stopDialog: {
     title: 'Bu tur bitsin mi?',
@@ -45,6 +46,7 @@ export const timer: Translation<typeof english> = {
     discard: 'Turu sil',
     cancel: 'Çalışmaya devam et',
   },
+  endCycleDialog: { title: 'Çalışma bitsin mi?', message: 'Tur sayımı baştan başlar.', confirm: 'Çalışmayı bitir' },
   switchTarget: {
     title: 'Devam eden bir tur var',
     message: 'Bu tur, süresi ve sorularıyla birlikte seçtiğin derse taşınsın mı?',

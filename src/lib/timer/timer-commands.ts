@@ -7,6 +7,7 @@ import {
   getActiveBlock,
   getCurrentKind,
   isBreakKind,
+  isTimerReady,
   type BlockIdentity,
   type BlockKind,
   type TimerPhase,
@@ -89,7 +90,7 @@ export function applyTimerCommand(state: TimerState, command: TimerCommand, cont
     case 'setTarget':
       return { state: block ? { ...state, phase: { ...block, target: command.target } } : state };
     case 'setMode':
-      return { state: phase || pendingBreak ? state : { ...state, mode: command.mode } };
+      return { state: isTimerReady(state) ? { ...state, mode: command.mode } : state };
     case 'closeLog':
       return { state: pendingLog?.sessionId === command.sessionId ? { ...state, pendingLog: null } : state };
   }

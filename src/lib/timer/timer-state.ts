@@ -58,3 +58,8 @@ export function getActiveBlock({ phase }: TimerState): BlockPhase | null {
 export function getCurrentKind({ phase, pendingBreak, mode }: TimerState): PhaseKind {
   return phase?.kind ?? pendingBreak ?? mode;
 }
+
+/** Returns whether nothing runs and no break is due. */
+export function isTimerReady({ phase, pendingBreak }: TimerState): boolean {
+  return phase === null && pendingBreak === null;
+}

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { Translate } from '@/i18n/translate';
 import { parseWholeNumber } from '@/lib/parse-input';
+import type { StudyTarget } from '@/lib/records';
 
 export type NumberRange = { min: number; max: number };
 
@@ -30,4 +31,10 @@ export function createWholeNumberSchema(t: Translate, range: NumberRange): z.Zod
     .string()
     .transform((text) => (text.trim() === '' ? 0 : parseWholeNumber(text)))
     .pipe(z.number(t('common.validation.wholeNumber')).min(range.min, rangeMessage).max(range.max, rangeMessage));
+}
+
+/** Requires a subject in a `TargetField`. */
+export function createTargetSchema(t: Translate): z.ZodType<StudyTarget, StudyTarget | null> {
+  const shape = { subjectId: z.string(), topicId: z.string().nullable() };
+  return z.object(shape, t('questions.entry.targetRequired'));
 }

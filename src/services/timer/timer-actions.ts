@@ -6,8 +6,8 @@ import { applyTimerCommand, type TimerCommand } from '@/lib/timer/timer-commands
 import { getActiveBlock, type BlockIdentity, type BlockPhase } from '@/lib/timer/timer-state';
 import type { TimerContext, TimerTransition } from '@/lib/timer/timer-transitions';
 import type { Services } from '@/services/create-services';
-import { selectSessionEntries } from '@/services/history/session-selectors';
-import { selectLastTarget, setLastTarget } from '@/services/study/last-target';
+import { removeFocusSession, updateSessionEntries } from '@/services/history/session-actions';
+import { isSameTarget, selectLastTarget, setLastTarget } from '@/services/study/last-target';
 
 import { selectTimerSettings, TIMER_STATE } from './timer-selectors';
 
@@ -61,20 +61,17 @@ export function startFocusBlock(services: Services, target?: StudyTarget): boole
 
 /** Sets the next block's target. An active block moves to it whole, with its counted questions. */
 export function changeTimerTarget(services: Services, { subjectId, topicId }: StudyTarget): void {
-  const { records, store } = services;
   const target = { subjectId, topicId };
-  setLastTarget(store, target);
+  setLastTarget(services.store, target);
   const block = getReconciledBlock(services);
-  if (!block) return;
-  const patches = selectSessionEntries(store.getState(), block.sessionId).map(({ id }) => ({ id, ...target }));
-  records.updateRecords('questionEntries', patches);
+  if (!block || isSameTarget(block.target, target)) return;
+  updateSessionEntries(services, block.sessionId, target);
   dispatchTimerCommand(services, { type: 'setTarget', target });
 }
 
 /** Drops the block's time and questions and ends the cycle. A block that has ended meanwhile is kept. */
 export function discardBlock(services: Services, sessionId: string): void {
   if (getReconciledBlock(services)?.sessionId !== sessionId) return;
-  const entryIds = selectSessionEntries(services.store.getState(), sessionId).map(({ id }) => id);
-  services.records.deleteRecords('questionEntries', entryIds);
+  removeFocusSession(services, sessionId);
   dispatchTimerCommand(services, { type: 'discard', sessionId });
 }

@@ -1,16 +1,18 @@
 import { DEFAULT_PROFILE } from '@/lib/profile';
-import type { StudyTarget } from '@/lib/records';
+import type { FocusSession, StudyTarget } from '@/lib/records';
 import { getScheduledEndMs } from '@/lib/timer/countdown';
 import {
   getActiveBlock,
   INITIAL_TIMER_STATE,
+  type BlockEndReason,
   type PhaseKind,
   type TimerSettings,
   type TimerState,
 } from '@/lib/timer/timer-state';
 import type { AccountState } from '@/services/storage/account-state';
 import { readLocalValue, type LocalValue } from '@/services/storage/local-value';
-import { selectProfile } from '@/services/storage/record-selectors';
+import { selectProfile, selectRecord } from '@/services/storage/record-selectors';
+import { selectLastTarget } from '@/services/study/last-target';
 
 export const TIMER_STATE: LocalValue<TimerState> = { name: 'timer', initialValue: INITIAL_TIMER_STATE };
 
@@ -43,4 +45,18 @@ export function selectActivePhase(state: AccountState): ActivePhase | null {
   return phase.isPaused
     ? { ...details, isPaused: true, elapsedMs: phase.accumulatedMs }
     : { ...details, isPaused: false, endsAtMs: getScheduledEndMs(phase) };
+}
+
+export type EndedBlock = { session: FocusSession; reason: BlockEndReason };
+
+/** Returns the block whose sheet is unanswered, unless its session was deleted since. */
+export function selectEndedBlock(state: AccountState): EndedBlock | null {
+  const { pendingLog } = selectTimerState(state);
+  const session = selectRecord(state, 'focusSessions', pendingLog?.sessionId ?? null);
+  return pendingLog && session?.deletedAt === null ? { session, reason: pendingLog.reason } : null;
+}
+
+/** Returns the target of the active block or, between blocks, of the next one. */
+export function selectTimerTarget(state: AccountState): StudyTarget | null {
+  return getActiveBlock(selectTimerState(state))?.target ?? selectLastTarget(state);
 }

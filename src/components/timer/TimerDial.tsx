@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Mascot } from '@/components/ui/Mascot';
+import { Text } from '@/components/ui/Text';
+import { useTimerState } from '@/hooks/timer/useTimerState';
+import { useProfile } from '@/hooks/useProfile';
+import { createStylesHook } from '@/hooks/useStyles';
+import { useTranslator } from '@/hooks/useTranslator';
+import { formatTimerStatus } from '@/services/timer/timer-status-label';
+import { RADII } from '@/theme/metrics';
+
+import { CountdownDigits } from './CountdownDigits';
+import { CountdownRing } from './CountdownRing';
+import { getTimerAppearance } from './timer-appearance';
+
+type Props = { size: number };
+
+export function TimerDial({ size }: Props): ReactElement {
+  const translator = useTranslator();
+  const styles = useStyles();
+  const state = useTimerState();
+  const settings = useProfile();
+  const { color, pose } = getTimerAppearance(state);
+  const faceSize = size * 0.82;
+  const isStatusEmphasized = state.phase ? state.phase.isPaused : state.pendingBreak !== null;
+
+  return (
+    <CountdownRing size={size}>
+      <View style={[styles.face, { width: faceSize, height: faceSize, paddingBottom: size * 0.06 }]}>
+        <Mascot pose={pose} size={size * 0.235} />
+        <CountdownDigits fontSize={size * 0.232} />
+        <Text
+          variant={size < 240 ? 'micro' : 'caption'}
+          color={isStatusEmphasized ? color : 'textSubdued'}
+          isCentered
+          maxFontSizeMultiplier={1.2}
+          style={styles.status}
+        >
+          {formatTimerStatus(translator, state, settings)}
+        </Text>
+      </View>
+    </CountdownRing>
+  );
+}
+
+const useStyles = createStylesHook(({ colors, shadows }) => ({
+  face: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.card,
+  },
+  status: { maxWidth: '80%' },
+}));
