@@ -2,6 +2,7 @@ import type { Logger } from 'pino';
 
 import type { Database } from './db/database.js';
 import type { Mailer } from './features/auth/mailer.js';
+import type { PushSender } from './features/push/push-sender.js';
 import type { RateLimiter } from './http/rate-limiter.js';
 import type { Clock } from './lib/clock.js';
 
@@ -9,6 +10,7 @@ import type { Clock } from './lib/clock.js';
 export type AppContext = {
   database: Database;
   mailer: Mailer;
+  pushSender: PushSender;
   rateLimiter: RateLimiter;
   clock: Clock;
   logger: Logger;

@@ -3,12 +3,13 @@ import { lte } from 'drizzle-orm';
 
 import type { AppContext } from '../context.js';
 import type { Database } from './database.js';
-import { authTokens, rateLimits, signInCodes } from './schema/index.js';
+import { authTokens, inviteCodes, rateLimits, signInCodes } from './schema/index.js';
 
 /** Only frees space: every reader checks expiry itself. */
 export async function deleteExpiredRows(database: Database, now: Date): Promise<void> {
   await database.delete(signInCodes).where(lte(signInCodes.expiresAt, now));
   await database.delete(authTokens).where(lte(authTokens.expiresAt, now));
+  await database.delete(inviteCodes).where(lte(inviteCodes.expiresAt, now));
   await database.delete(rateLimits).where(lte(rateLimits.expire, now.getTime()));
 }
 

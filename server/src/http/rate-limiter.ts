@@ -14,6 +14,8 @@ export const RATE_LIMITS = {
   dailyCodeRequestsPerEmail: { points: 20, duration: secondsInDay },
   codeRequestsPerIp: { points: 300, duration: secondsInHour },
   codeAttemptsPerIp: { points: 600, duration: secondsInHour },
+  inviteAttemptsPerAccount: { points: 250, duration: secondsInDay },
+  inviteAttemptsPerIp: { points: 500, duration: secondsInDay },
   requestsPerAccount: { points: 600, duration: secondsInMinute },
 };
 

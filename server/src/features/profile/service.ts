@@ -1,5 +1,6 @@
 import { runTransaction, type Database } from '../../db/database.js';
 import { getAccount, lockAccount } from '../account/store.js';
+import { prepareRoleChange } from '../links/service.js';
 import type { RecordOf, Role } from '../records/schemas.js';
 import { getRecord } from '../records/service.js';
 import { writeServerRecords } from '../records/write-path.js';
@@ -27,6 +28,7 @@ export function changeRole(database: Database, accountId: string, role: Role): P
     if (profile.role === role) {
       return profile;
     }
+    await prepareRoleChange(transaction, accountId);
     await writeServerRecords(transaction, accountId, { profiles: [{ ...profile, role }] });
     return getRecord(transaction, 'profiles', accountId, accountId);
   });

@@ -1,0 +1,63 @@
+import { and, eq, inArray } from 'drizzle-orm';
+
+import type { QueryExecutor } from '../../db/database.js';
+import { accounts, coachLinks, profiles } from '../../db/schema/index.js';
+import { ApiError } from '../../http/errors.js';
+import { getLocalDate } from '../../lib/dates.js';
+import { isActiveLink } from '../links/store.js';
+import type { StudentOverview } from './student-schemas.js';
+
+export type LinkedStudent = Pick<
+  StudentOverview,
+  'id' | 'linkId' | 'displayName' | 'examTrack' | 'examField' | 'examDate' | 'today'
+> & {
+  linkedAt: Date;
+  lastSyncedAt: Date | null;
+  timezone: string;
+};
+
+/** The access check of every coach route: returns the actively linked students, or those of them in `studentIds`. */
+export async function listLinkedStudents(
+  executor: QueryExecutor,
+  coachId: string,
+  now: Date,
+  studentIds?: string[],
+): Promise<LinkedStudent[]> {
+  const { displayName, examTrack, examField, examDate } = profiles;
+  const { id, timezone, lastSyncedAt } = accounts;
+  const rows = await executor
+    .select({
+      id,
+      linkId: coachLinks.id,
+      linkedAt: coachLinks.createdAt,
+      displayName,
+      examTrack,
+      examField,
+      examDate,
+      timezone,
+      lastSyncedAt,
+    })
+    .from(coachLinks)
+    .innerJoin(accounts, eq(id, coachLinks.studentId))
+    .innerJoin(profiles, eq(profiles.ownerId, id))
+    .where(and(eq(coachLinks.coachId, coachId), isActiveLink, studentIds && inArray(id, studentIds)))
+    .orderBy(coachLinks.createdAt, id);
+
+  // A zone conversion is slow, and most students share one zone.
+  const datesByTimezone: Record<string, string> = {};
+  return rows.map((row) => ({ ...row, today: (datesByTimezone[row.timezone] ??= getLocalDate(now, row.timezone)) }));
+}
+
+/** Throws the same `not_found` for an unknown student, an unlinked one and another coach's. */
+export async function getLinkedStudent(
+  executor: QueryExecutor,
+  coachId: string,
+  studentId: string,
+  now: Date,
+): Promise<LinkedStudent> {
+  const [student] = await listLinkedStudents(executor, coachId, now, [studentId]);
+  if (!student) {
+    throw new ApiError('not_found', `The account has no active link to student ${studentId}`);
+  }
+  return student;
+}

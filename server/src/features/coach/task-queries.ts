@@ -1,0 +1,115 @@
+import { and, count, desc, eq, isNull, sql, type SQL } from 'drizzle-orm';
+
+import type { AppContext } from '../../context.js';
+import type { QueryExecutor } from '../../db/database.js';
+import { subjects, taskCompletions, tasks, topics } from '../../db/schema/index.js';
+import { getLinkedStudent, listLinkedStudents, type LinkedStudent } from './linked-students.js';
+import { addSolvedCounts } from './task-progress.js';
+import { CURSOR_SEPARATOR, type CoachTask, type CoachTaskPage, type TaskPageQuery } from './task-schemas.js';
+
+const SORT_COLUMNS = [tasks.createdAt, tasks.id, tasks.ownerId];
+
+const matchesStudent = sql`student.id = ${tasks.ownerId}`;
+const matchesCompletion = and(
+  eq(taskCompletions.ownerId, tasks.ownerId),
+  eq(taskCompletions.id, tasks.id),
+  isNull(taskCompletions.deletedAt),
+);
+const taskStatus = sql<CoachTask['status']>`
+  case when ${taskCompletions.doneAt} is not null then 'done' when ${tasks.dueDate} < student.today then 'overdue' else 'open' end`;
+
+function buildStudentSource(students: LinkedStudent[]): SQL {
+  const studentsJson = JSON.stringify(students, ['id', 'displayName', 'today']);
+  return sql`json_to_recordset(${studentsJson}) as student(id uuid, "displayName" text, today date)`;
+}
+
+/** Returns the matching tasks of `students`, newest first. */
+export async function selectCoachTasks(
+  executor: QueryExecutor,
+  students: LinkedStudent[],
+  where?: SQL,
+  limit?: number,
+): Promise<CoachTask[]> {
+  const {
+    id,
+    createdAt,
+    updatedAt,
+    title,
+    note,
+    dueDate,
+    subjectId,
+    topicId,
+    targetQuestionCount,
+    createdBy,
+    coachName,
+  } = tasks;
+  const query = executor
+    .select({
+      id,
+      createdAt,
+      updatedAt,
+      title,
+      note,
+      dueDate,
+      subjectId,
+      topicId,
+      targetQuestionCount,
+      createdBy,
+      coachName,
+      studentId: tasks.ownerId,
+      studentName: sql<string>`student."displayName"`,
+      subject: { id: subjects.id, name: subjects.name, colorIndex: subjects.colorIndex, iconName: subjects.iconName },
+      topic: { id: topics.id, name: topics.name },
+      status: taskStatus,
+      doneAt: taskCompletions.doneAt,
+    })
+    .from(tasks)
+    .innerJoin(buildStudentSource(students), matchesStudent)
+    .leftJoin(taskCompletions, matchesCompletion)
+    .leftJoin(subjects, and(eq(subjects.ownerId, tasks.ownerId), eq(subjects.id, subjectId)))
+    .leftJoin(topics, and(eq(topics.ownerId, tasks.ownerId), eq(topics.id, topicId)))
+    .where(and(isNull(tasks.deletedAt), where))
+    .orderBy(...SORT_COLUMNS.map(desc));
+  const rows = await (limit === undefined ? query : query.limit(limit));
+  const selectedTasks = rows.map((row) => ({
+    ...row,
+    createdAt: row.createdAt.toISOString(),
+    updatedAt: row.updatedAt.toISOString(),
+    deletedAt: null,
+    doneAt: row.doneAt?.toISOString() ?? null,
+  }));
+  return addSolvedCounts(executor, students, selectedTasks);
+}
+
+export async function listAssignedTasks(
+  { database, clock }: AppContext,
+  coachId: string,
+  { status, studentId, cursor, limit }: TaskPageQuery,
+): Promise<CoachTaskPage> {
+  const students = await listLinkedStudents(database, coachId, clock.now(), studentId ? [studentId] : undefined);
+  const isAssigned = eq(tasks.createdBy, coachId);
+  const where = and(isAssigned, status && eq(taskStatus, status), cursor && sql`${SORT_COLUMNS} < ${cursor}`);
+  const candidates = await selectCoachTasks(database, students, where, limit + 1);
+  const lastTask = candidates.length > limit ? candidates[limit - 1] : undefined;
+  const statusCounts = await database
+    .select({ status: taskStatus, taskCount: count() })
+    .from(tasks)
+    .innerJoin(buildStudentSource(students), matchesStudent)
+    .leftJoin(taskCompletions, matchesCompletion)
+    .where(and(isAssigned, isNull(tasks.deletedAt)))
+    .groupBy(taskStatus);
+  return {
+    tasks: candidates.slice(0, limit),
+    nextCursor: lastTask ? [lastTask.createdAt, lastTask.id, lastTask.studentId].join(CURSOR_SEPARATOR) : null,
+    openCount: statusCounts.find((row) => row.status === 'open')?.taskCount ?? 0,
+    overdueCount: statusCounts.find((row) => row.status === 'overdue')?.taskCount ?? 0,
+  };
+}
+
+export async function listStudentTasks(
+  { database, clock }: AppContext,
+  coachId: string,
+  studentId: string,
+): Promise<CoachTask[]> {
+  return selectCoachTasks(database, [await getLinkedStudent(database, coachId, studentId, clock.now())]);
+}
