@@ -63,7 +63,7 @@ const DEFAULT_FIELDS: { [Name in CollectionName]: (overrides: Partial<RecordOf<N
     examType: 'TYT',
     title: '',
     date: TEST_DATE,
-    sections: [{ sectionKey: 'turkce', ...answerCounts }],
+    sections: [{ sectionKey: 'tyt-turkish', ...answerCounts }],
   }),
   tasks: () => ({
     title: 'Review derivatives',

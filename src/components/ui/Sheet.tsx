@@ -10,7 +10,7 @@ import { useDiscardDialog } from '@/hooks/useDiscardDialog';
 import { useScreenPadding } from '@/hooks/useScreenPadding';
 import { createStylesHook } from '@/hooks/useStyles';
 import { useTranslator } from '@/hooks/useTranslator';
-import { DURATIONS_MS, RADII, SPACE } from '@/theme/metrics';
+import { DURATIONS_MS, SPACE } from '@/theme/metrics';
 import { applyOpacity } from '@/theme/themes';
 
 import { IconButton } from './IconButton';
