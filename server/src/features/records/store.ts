@@ -72,19 +72,27 @@ export async function findMissingIds(
   return missingIds;
 }
 
-/** Stores `records`, whose ids must be distinct, with the versions after `previousVersion`. Only for the write path. */
+/**
+ * Stores `accepted`, whose ids must be distinct, with the versions after `previousVersion`.
+ * `replaced` holds the stored records with those ids. Only the write path may call this.
+ */
 export async function upsertRecords<Name extends CollectionName>(
   transaction: Transaction,
   name: Name,
   ownerId: string,
-  records: RecordOf<Name>[],
+  { accepted, replaced }: Record<'accepted' | 'replaced', RecordOf<Name>[]>,
   previousVersion: number,
 ): Promise<void> {
   const { table } = collections[name];
-  await transaction.execute(sql`
+  const statement = sql`
     insert into ${table} (owner_id, version, ${listColumnNames(table)})
     select ${ownerId}, ${previousVersion} + row_number() over (), *
-    from json_to_recordset(${JSON.stringify(records)}) as (${listFieldTypes(table)})
-    on conflict (owner_id, id) do update
-    set (version, ${listColumnNames(table)}) = (excluded.version, ${listExcludedColumns(table)})`);
+    from json_to_recordset(${JSON.stringify(accepted)}) as (${listFieldTypes(table)})`;
+  // The conflict check costs a further index lookup for each row.
+  if (replaced.length > 0) {
+    statement.append(sql`
+      on conflict (owner_id, id) do update
+      set (version, ${listColumnNames(table)}) = (excluded.version, ${listExcludedColumns(table)})`);
+  }
+  await transaction.execute(statement);
 }

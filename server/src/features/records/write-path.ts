@@ -55,7 +55,7 @@ async function writeRecords(
     if (accepted.length === 0) {
       continue;
     }
-    await upsertRecords(transaction, name, ownerId, accepted, result.version);
+    await upsertRecords(transaction, name, ownerId, { accepted, replaced }, result.version);
     result.version += accepted.length;
     getStatsDates(name, [...accepted, ...replaced]).forEach((date) => changedDates.add(date));
     hasGoalChanged ||= name === 'goalRevisions';
