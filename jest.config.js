@@ -32,10 +32,16 @@ module.exports = {
       ...sharedOptions,
       displayName: 'node',
       testMatch: ['<rootDir>/test/**/*.test.ts'],
-      testPathIgnorePatterns: ['\\.native\\.test\\.ts$', '<rootDir>/test/integration/'],
+      testPathIgnorePatterns: ['\\.native\\.test\\.ts$', '<rootDir>/test/(integration|native-build)/'],
     },
     createPlatformProject('ios'),
     createPlatformProject('android'),
     { ...sharedOptions, displayName: 'integration', testMatch: ['<rootDir>/test/integration/**/*.test.ts'] },
+    {
+      ...sharedOptions,
+      displayName: 'native-build',
+      testMatch: ['<rootDir>/test/native-build/*.test.ts'],
+      globalSetup: '<rootDir>/test/support/native-build-setup.ts',
+    },
   ],
 };

@@ -6,7 +6,8 @@ import { chromium } from '@playwright/test';
 import { createMascotSvg } from '@/theme/mascot-svg';
 
 import { getChromiumOptions } from './chromium';
-import { ROOT_DIRECTORY } from './expo-cli';
+import { ROOT_DIRECTORY } from './directories';
+import { requireChromium } from './prerequisites';
 
 const ICON_BACKGROUND = 'linear-gradient(135deg, #8F6BF7, #3E27A6)';
 
@@ -49,4 +50,5 @@ async function generateImages(): Promise<void> {
   await browser.close();
 }
 
+requireChromium();
 void generateImages();

@@ -1,13 +1,11 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import path from 'node:path';
 import { createInterface } from 'node:readline';
 
 import { create as createAxios, type AxiosInstance } from 'axios';
 
+import { SERVER_DIRECTORY } from '../../scripts/directories';
 import { TEST_START_MS } from './test-time';
-
-const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
 
 type ReceivedEmail = { to: string; subject: string; text: string; html: string; code: string };
 

@@ -5,7 +5,9 @@ import path from 'node:path';
 
 import serveHandler from 'serve-handler';
 
-import { ROOT_DIRECTORY, runExpo } from '../../../scripts/expo-cli';
+import { ROOT_DIRECTORY } from '../../../scripts/directories';
+import { runExpo } from '../../../scripts/expo-cli';
+import { requireChromium, requireServerPackages } from '../../../scripts/prerequisites';
 
 const SERVE_OPTIONS = {
   public: path.join(ROOT_DIRECTORY, 'dev/dist'),
@@ -14,6 +16,8 @@ const SERVE_OPTIONS = {
 
 /** Exports and serves the preview unless `PREVIEW_URL` names a running one. Returns Playwright's teardown. */
 export default async function servePreview() {
+  requireServerPackages();
+  requireChromium();
   if (process.env.PREVIEW_URL) return undefined;
 
   runExpo(['export', '--platform', 'web', '--output-dir', 'dist', 'dev']);
