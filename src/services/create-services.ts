@@ -54,7 +54,7 @@ export function createServices(adapters: Adapters, apiUrl: string): Services {
     device,
     store,
     records: new RecordWriter(store, clock),
-    sync: new SyncEngine({ store, client, clock, locale }),
+    sync: new SyncEngine({ store, client, writeQueue, clock, locale }),
     account,
     today: createStore(() => toLocalDate(clock.getNowMs())),
   };

@@ -9,6 +9,7 @@ import type { DeviceLocale } from '@/services/device/device-locale';
 import type { AccountStore } from '@/services/storage/account-store';
 import { COLLECTION_NAMES } from '@/services/storage/collections';
 import type { AnyRecord } from '@/services/storage/table';
+import type { WriteQueue } from '@/services/storage/write-queue';
 
 import { findUneditedRows, mergeResponse } from './merge-response';
 import { SYNC_CHECKPOINT } from './sync-checkpoint';
@@ -25,7 +26,13 @@ type SyncStatus = {
 
 const IDLE_STATUS: SyncStatus = { isSyncing: false, failureCount: 0, isServerUnreachable: false, pullProgress: 0 };
 
-type Dependencies = { store: AccountStore; client: ApiClient; clock: Clock; locale: DeviceLocale };
+type Dependencies = {
+  store: AccountStore;
+  client: ApiClient;
+  writeQueue: WriteQueue;
+  clock: Clock;
+  locale: DeviceLocale;
+};
 
 /** Uploads pending rows and downloads the changes since the stored cursor. */
 export class SyncEngine {
@@ -87,7 +94,9 @@ export class SyncEngine {
   }
 
   private async exchangePage(changes: RecordChanges, signal: AbortSignal): Promise<SyncRecordsResponse> {
-    const { store, client, locale } = this.dependencies;
+    const { store, client, writeQueue, locale } = this.dependencies;
+    // A restamped record that was uploaded but not yet stored would be restamped again after a crash.
+    await writeQueue.flush();
     const { cursor } = store.getValue(SYNC_CHECKPOINT);
     try {
       const { data } = await syncRecords({ client, signal, body: { cursor, timezone: locale.getTimeZone(), changes } });
