@@ -3,6 +3,9 @@ import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'dat
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import type { AccountState } from '@/services/storage/account-state';
+import { selectActivePhase } from '@/services/timer/timer-selectors';
+
 import type { Preview } from '../preview/preview-api';
 import { useClockTime } from './useClockTime';
 
@@ -12,10 +15,16 @@ const CLOCK_STEPS = [
   { label: '+1 day', durationMs: millisecondsInDay },
 ];
 
-export function ClockSection({ standIns: { clock, notifier } }: Preview): ReactElement {
+/** Returns the start of the running block's last second, so that the block then ends as it does on screen. */
+function selectBlockEndMs(state: AccountState): number | null {
+  const phase = selectActivePhase(state);
+  return phase && !phase.isPaused ? phase.endsAtMs - 1000 : null;
+}
+
+export function ClockSection({ services, standIns: { clock } }: Preview): ReactElement {
   const nowMs = useClockTime(clock);
   const { offsetMs } = useStore(clock.state);
-  const blockEndMs = useStore(notifier.state, ({ scheduled }) => scheduled.timer[0]?.fireAtMs ?? null);
+  const blockEndMs = useStore(services.store, selectBlockEndMs);
 
   return (
     <section>

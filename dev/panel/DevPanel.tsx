@@ -18,7 +18,7 @@ export function DevPanel(preview: Preview): ReactElement {
         <img src={MASCOT_URL} alt="" width={56} height={56} />
         <div>
           <h1>Tane preview</h1>
-          <p>At phone width, Alt+D opens this panel.</p>
+          <p>At phone width, Alt+P opens this panel.</p>
         </div>
       </header>
       <LoginsSection {...preview} />

@@ -37,7 +37,12 @@ export function LoginsSection({ services }: Preview): ReactElement {
             <strong>{email}</strong>
             <p>{description}</p>
           </div>
-          <button className="primary" disabled={isPending || email === currentEmail} onClick={() => mutate(email)}>
+          <button
+            className="primary"
+            aria-label={`Sign in as ${email}`}
+            disabled={isPending || email === currentEmail}
+            onClick={() => mutate(email)}
+          >
             {email === currentEmail ? 'Signed in' : 'Sign in'}
           </button>
         </div>

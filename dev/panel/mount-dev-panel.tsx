@@ -7,7 +7,7 @@ import { AppProviders } from '@/context/AppProviders';
 import type { Preview } from '../preview/preview-api';
 import { DevPanel } from './DevPanel';
 
-/** Shows the panel beside the phone frame. Without a frame it stays closed until Alt+D is pressed. */
+/** Shows the panel beside the phone frame. Without a frame it stays closed until Alt+P is pressed. */
 export function mountDevPanel(preview: Preview): void {
   const hostDocument = window.parent.document;
   hostDocument.querySelector('.dev-panel')?.remove();
@@ -29,7 +29,7 @@ export function mountDevPanel(preview: Preview): void {
   window.addEventListener(
     'keydown',
     (event) => {
-      if (!event.altKey || event.code !== 'KeyD') return;
+      if (!event.altKey || event.code !== 'KeyP') return;
       event.preventDefault();
       togglePanel();
     },
