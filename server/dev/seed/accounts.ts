@@ -1,5 +1,7 @@
+import { max } from 'date-fns';
+
 import type { Transaction } from '../../src/db/database.js';
-import { findOrCreateAccount, getAccount } from '../../src/features/account/store.js';
+import { findOrCreateAccount, getAccount, updateAccount } from '../../src/features/account/store.js';
 import type { RecordChanges, RecordOf } from '../../src/features/records/schemas.js';
 import { assertNoRejection, writeClientRecords } from '../../src/features/records/write-path.js';
 import { listGoalRevisions } from '../../src/features/stats/goals.js';
@@ -73,13 +75,17 @@ export async function seedStudent(transaction: Transaction, student: SeedStudent
   const profile = buildProfile(scope, { displayName, role: 'student', examTrack, examField });
   const goal = { effectiveDate: scope.startDate, dailyMinutesGoal, dailyQuestionsGoal };
   const catalog = buildCatalog(student, scope);
+  const history = buildStudyHistory(student, scope, catalog);
   await writeSeedRecords(transaction, scope, {
     profiles: [profile],
     goalRevisions: [{ ...buildRecordBase('goal', profile.createdAt), ...goal }],
     ...catalog,
-    ...buildStudyHistory(student, scope, catalog),
+    ...history,
     mockExams: buildMockExams(student, scope),
   });
+  const { lastSyncedAt } = await getAccount(transaction, scope.accountId);
+  const sessionEnds = history.focusSessions.map((session) => session.endedAt);
+  await updateAccount(transaction, scope.accountId, { lastSyncedAt: max([lastSyncedAt ?? 0, ...sessionEnds]) });
   return scope;
 }
 

@@ -2,9 +2,10 @@ import type { AppContext } from '../../src/context.js';
 import { runTransaction } from '../../src/db/database.js';
 import type { RecordOf } from '../../src/features/records/schemas.js';
 import { seedCoach, seedStudent, writeSeedRecords } from './accounts.js';
+import { seedLink } from './coaching.js';
 import { buildDecks } from './decks.js';
 import { buildRecordBase, getPastTimestamp, type SeedScope } from './seed-values.js';
-import { TEST_STUDENT } from './students.js';
+import { OTHER_STUDENTS, TEST_STUDENT } from './students.js';
 import { buildTaskCompletions, buildTasks, OWN_TASKS } from './tasks.js';
 
 function buildReminder(scope: SeedScope, daysAgo: number): RecordOf<'notifications'> {
@@ -23,6 +24,11 @@ export async function seedDatabase({ database, clock }: AppContext): Promise<voi
       taskCompletions: buildTaskCompletions(OWN_TASKS, scope),
       notifications: [buildReminder(scope, 3), buildReminder(scope, 13)],
     });
-    await seedCoach(transaction, now);
+
+    const coach = await seedCoach(transaction, now);
+    await seedLink(transaction, TEST_STUDENT, { coach, student: scope });
+    for (const student of OTHER_STUDENTS) {
+      await seedLink(transaction, student, { coach, student: await seedStudent(transaction, student, now) });
+    }
   });
 }

@@ -29,7 +29,7 @@ const EXAM_SERIES: ExamSeries[] = [
     isTakenBy: (student) => student.examField === 'SAY',
     firstDayIndex: 6,
     intervalDays: 14,
-    questionCounts: { math: 40, physics: 14, chemistry: 13, biology: 13 },
+    questionCounts: { math: 40, science: 40 },
   },
   {
     examType: 'LGS',
@@ -40,8 +40,13 @@ const EXAM_SERIES: ExamSeries[] = [
   },
 ];
 
-function buildSections(key: string, { questionCounts }: ExamSeries, correctPercent: number): MockExam['sections'] {
-  return Object.entries(questionCounts).map(([sectionKey, solved]) => {
+function buildSections(
+  key: string,
+  { examType, questionCounts }: ExamSeries,
+  correctPercent: number,
+): MockExam['sections'] {
+  return Object.entries(questionCounts).map(([sectionName, solved]) => {
+    const sectionKey = `${examType.toLowerCase()}-${sectionName}`;
     const correct = Math.round((solved * (correctPercent + pickInteger(key + sectionKey, -6, 6))) / 100);
     return { sectionKey, solved, correct, blankCount: Math.floor((solved - correct) / 2) };
   });
