@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { minutesInDay, secondsInHour } from 'date-fns/constants';
 import { sql } from 'drizzle-orm';
 import PgBoss from 'pg-boss';
@@ -8,9 +10,10 @@ import { listDeviceTokens, saveDeviceToken } from './device-tokens.js';
 import type { PushSender } from './push-sender.js';
 
 const QUEUE_NAME = 'push';
-const WORK_OPTIONS = { batchSize: 100, pollingIntervalSeconds: 1 };
+const BATCH_SIZE = 100;
+const POLL_INTERVAL_MS = 1000;
 const JOB_OPTIONS = { retryLimit: 8, retryBackoff: true, expireInSeconds: 120, retentionMinutes: minutesInDay };
-/** Jobs hold names and message previews, so finished ones are deleted soon. */
+/** Jobs hold names and message previews, so a delivered one is deleted at once and a failed one soon. */
 const ARCHIVE_OPTIONS = { archiveCompletedAfterSeconds: secondsInHour, deleteAfterHours: 1 };
 
 export type PushQueue = PushSender & { close: () => Promise<void> };
@@ -27,23 +30,44 @@ function createJobExecutor(transaction: Transaction): PgBoss.Db {
   };
 }
 
-async function startWorker(boss: PgBoss, context: PushContext): Promise<void> {
-  // Fails only this job: an error thrown by the handler would retry its whole batch.
-  async function runJob(job: PgBoss.Job<PushJob>): Promise<void> {
-    try {
-      await deliverPush(context, job.data);
-    } catch (error) {
-      context.logger.warn({ err: error, jobId: job.id }, 'Failed to deliver a push notification');
-      await boss.fail(QUEUE_NAME, job.id);
-    }
+async function runJob(boss: PgBoss, context: PushContext, job: PgBoss.Job<PushJob>): Promise<void> {
+  try {
+    await deliverPush(context, job.data);
+  } catch (error) {
+    context.logger.warn({ err: error, jobId: job.id }, 'Failed to deliver a push notification');
+    await boss.fail(QUEUE_NAME, job.id);
+    return;
   }
+  await boss.deleteJob(QUEUE_NAME, job.id);
+}
 
+/** Replaces `boss.work`, which fails a batch as a whole and leaves a rejection unhandled if the database goes down. */
+async function pollJobs(boss: PgBoss, context: PushContext, signal: AbortSignal): Promise<void> {
+  while (!signal.aborted) {
+    try {
+      const jobs = await boss.fetch<PushJob>(QUEUE_NAME, { batchSize: BATCH_SIZE });
+      await Promise.all(jobs.map((job) => runJob(boss, context, job)));
+    } catch (error) {
+      context.logger.error({ err: error }, 'Failed to update the push queue');
+    }
+    await setTimeout(POLL_INTERVAL_MS);
+  }
+}
+
+/** Returns a function that stops the worker after its current batch. */
+async function startWorker(boss: PgBoss, context: PushContext): Promise<() => Promise<void>> {
   boss.on('error', (error) => {
-    context.logger.error({ err: error }, 'The push queue failed');
+    context.logger.error({ err: error }, 'Failed to maintain the push queue');
   });
   await boss.start();
   await boss.createQueue(QUEUE_NAME);
-  await boss.work<PushJob>(QUEUE_NAME, WORK_OPTIONS, (jobs) => Promise.all(jobs.map(runJob)));
+  const controller = new AbortController();
+  const polling = pollJobs(boss, context, controller.signal);
+  return async () => {
+    controller.abort();
+    await polling;
+    await boss.stop();
+  };
 }
 
 /** Starts the real `PushSender`. It stores every token, and enqueues jobs for the platforms in `context.transports`. */
@@ -56,9 +80,7 @@ export async function startPushQueue(context: PushContext, retryDelaySeconds = 3
     ...JOB_OPTIONS,
     ...ARCHIVE_OPTIONS,
   });
-  if (transports.size > 0) {
-    await startWorker(boss, context);
-  }
+  const stopWorker = transports.size > 0 ? await startWorker(boss, context) : undefined;
 
   return {
     register: (session, registration) => saveDeviceToken(database, session, registration, clock.now()),
@@ -74,7 +96,7 @@ export async function startPushQueue(context: PushContext, retryDelaySeconds = 3
       }
     },
     async close() {
-      await boss.stop();
+      await stopWorker?.();
       for (const transport of transports.values()) {
         await transport.close?.();
       }

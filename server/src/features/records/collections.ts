@@ -60,7 +60,14 @@ export const collections: { [Name in CollectionName]: Collection<RecordOf<Name>>
     table: tables.taskCompletions,
     parents: [{ collection: 'tasks', getId: (completion) => completion.id }],
   },
-  notifications: { table: tables.notifications },
+  notifications: {
+    table: tables.notifications,
+    authorizeWrite(incoming, stored) {
+      // A late read mark must not restore the names that the server erased from a coaching notification.
+      const isErased = stored !== undefined && stored.deletedAt !== null && stored.kind !== 'reminder';
+      return isErased ? { ...stored, updatedAt: incoming.updatedAt } : incoming;
+    },
+  },
   decks: { table: tables.decks, parents: [topicParent] },
   cards: { table: tables.cards, parents: [deckParent] },
   quizAttempts: { table: tables.quizAttempts, parents: [deckParent] },
