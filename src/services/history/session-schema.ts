@@ -27,6 +27,11 @@ export type SessionInput = Omit<TimingValues, 'minutes'> & {
 
 export type SessionValues = TimingValues & { target: StudyTarget; counts: QuestionCounts; note: string };
 
+/** By default a refinement also runs on a number that is out of range, which may not fit in a `Date`. */
+function areFieldsValid({ issues }: z.core.ParsePayload): boolean {
+  return issues.length === 0;
+}
+
 /** `session` is the one being edited. The clock and the day's total are read at validation time. */
 export function createSessionSchema(
   { store, adapters }: Services,
@@ -54,6 +59,6 @@ export function createSessionSchema(
       counts: createQuestionCountSchema(t),
       note: createTextSchema(t, zFocusSession.shape.note),
     })
-    .refine(isEndValid, { path: ['endTime'], message: t('history.form.futureEnd') })
-    .refine(isDayTotalValid, { path: ['minutes'], message: t('history.form.dayFull') });
+    .refine(isEndValid, { when: areFieldsValid, path: ['endTime'], message: t('history.form.futureEnd') })
+    .refine(isDayTotalValid, { when: areFieldsValid, path: ['minutes'], message: t('history.form.dayFull') });
 }
