@@ -54,6 +54,8 @@ export function SessionSheet({ session, onClose }: Props): ReactElement {
         name="note"
         label={t('history.form.note')}
         placeholder={t('history.form.notePlaceholder')}
+        multiline
+        submitBehavior="blurAndSubmit"
         returnKeyType="done"
       />
       <Row>

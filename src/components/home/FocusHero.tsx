@@ -4,7 +4,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ExamCountdownTag } from '@/components/curriculum/ExamCountdownTag';
 import { TargetSheet } from '@/components/study/TargetSheet';
-import { getTimerAppearance } from '@/components/timer/timer-appearance';
 import { Button } from '@/components/ui/Button';
 import { HeroCard } from '@/components/ui/HeroCard';
 import type { IconName } from '@/components/ui/Icon';
@@ -22,6 +21,7 @@ import type { DayProgress } from '@/lib/day-progress';
 import { setLastTarget } from '@/services/study/last-target';
 import { selectTimerTarget } from '@/services/timer/timer-selectors';
 import { SPACE } from '@/theme/metrics';
+import { getTimerAppearance } from '@/theme/timer-appearance';
 
 type Props = { progress: DayProgress };
 

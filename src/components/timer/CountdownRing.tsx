@@ -6,8 +6,7 @@ import { useCountdownValue } from '@/hooks/timer/useCountdownValue';
 import { useTimerState } from '@/hooks/timer/useTimerState';
 import { useTheme } from '@/hooks/useTheme';
 import { getCurrentKind } from '@/lib/timer/timer-state';
-
-import { getTimerAppearance } from './timer-appearance';
+import { getTimerAppearance } from '@/theme/timer-appearance';
 
 /** The ring moves a degree at a time, so that its SVG is not redrawn every second. */
 const STEP_COUNT = 360;

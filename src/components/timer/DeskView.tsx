@@ -15,13 +15,13 @@ import { createStylesHook } from '@/hooks/useStyles';
 import { useTranslator } from '@/hooks/useTranslator';
 import { getActiveBlock, getCurrentKind, isTimerReady } from '@/lib/timer/timer-state';
 import { formatTimerStatus } from '@/services/timer/timer-status-label';
+import { getTimerAppearance } from '@/theme/timer-appearance';
 
 import { BlockCounter } from './BlockCounter';
 import { CountdownDigits } from './CountdownDigits';
 import { MeasuredArea } from './MeasuredArea';
 import { PhaseControls } from './PhaseControls';
 import { StartButton } from './StartButton';
-import { getTimerAppearance } from './timer-appearance';
 
 /** The width of `MM:SS`, and the size of two stacked pairs of digits, in units of the font size. */
 const INLINE_WIDTH_EM = 3;

@@ -30,7 +30,7 @@ export function SeedBurst(): ReactElement {
           />
         )),
       )}
-      <Mascot pose="success" size={132} />
+      <Mascot pose="success" size={160} />
     </View>
   );
 }

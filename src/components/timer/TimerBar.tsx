@@ -19,9 +19,9 @@ import { getActiveBlock } from '@/lib/timer/timer-state';
 import { formatTimerStatus } from '@/services/timer/timer-status-label';
 import { RADII, SPACE } from '@/theme/metrics';
 import { applyOpacity } from '@/theme/themes';
+import { getTimerAppearance } from '@/theme/timer-appearance';
 
 import { CountdownDigits } from './CountdownDigits';
-import { getTimerAppearance } from './timer-appearance';
 
 /** The active phase above the tab bar, on every tab but Focus. */
 export function TimerBar(): ReactElement | null {

@@ -9,10 +9,10 @@ import { createStylesHook } from '@/hooks/useStyles';
 import { useTranslator } from '@/hooks/useTranslator';
 import { formatTimerStatus } from '@/services/timer/timer-status-label';
 import { RADII } from '@/theme/metrics';
+import { getTimerAppearance } from '@/theme/timer-appearance';
 
 import { CountdownDigits } from './CountdownDigits';
 import { CountdownRing } from './CountdownRing';
-import { getTimerAppearance } from './timer-appearance';
 
 type Props = { size: number };
 

@@ -5,12 +5,10 @@ import { useEffect } from 'react';
 
 import { useHaptics } from '@/hooks/useHaptics';
 import { useServices } from '@/hooks/useServices';
+import { isEndObserved } from '@/lib/timer/advance-timer';
 import { getScheduledEndMs } from '@/lib/timer/countdown';
 import { FEEDBACK_SETTINGS } from '@/services/device/feedback-settings';
 import { selectTimerState } from '@/services/timer/timer-selectors';
-
-/** An end that is noticed later than this happened in the background, where its notification has sounded. */
-const MAX_FEEDBACK_DELAY_MS = 2000;
 
 /** Plays the chime and a haptic effect when a phase runs out in the foreground. */
 export function usePhaseEndFeedback(): void {
@@ -29,8 +27,8 @@ export function usePhaseEndFeedback(): void {
     return store.subscribe((state, previousState) => {
       const { phase } = selectTimerState(previousState);
       if (!phase || phase.isPaused || phase === selectTimerState(state).phase) return;
-      const delayMs = adapters.clock.getNowMs() - getScheduledEndMs(phase);
-      if (delayMs < 0 || delayMs > MAX_FEEDBACK_DELAY_MS || !focusManager.isFocused()) return;
+      const context = { nowMs: adapters.clock.getNowMs(), isForeground: focusManager.isFocused() };
+      if (!isEndObserved(getScheduledEndMs(phase), context)) return;
 
       playHaptic('success');
       if (!store.getValue(FEEDBACK_SETTINGS).isSoundEnabled) return;

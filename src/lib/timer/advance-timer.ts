@@ -13,22 +13,32 @@ import {
 } from './timer-transitions';
 
 /** A longer pause abandons its block; a longer pause or idle time ends the cycle. */
-const INACTIVITY_TIMEOUT_MS = 2 * millisecondsInHour;
+export const INACTIVITY_TIMEOUT_MS = 2 * millisecondsInHour;
 
 /** The API's limit of `workSeconds`. */
 const MAX_STOPWATCH_MS = 12 * millisecondsInHour;
 
+/** An end that is detected later than this happened while the app was suspended. */
+const MAX_DETECTION_DELAY_MS = 2500;
+
 export type AdvanceContext = TimerContext & {
-  /** Whether the app has been in the foreground since the previous call. */
   isForeground: boolean;
   /** Called only to auto-start a block. Returns null when the account has no subject. */
   createBlockIdentity: () => BlockIdentity | null;
 };
 
+/** Returns whether a phase that ends at `endMs` has just run out with the app open. */
+export function isEndObserved(
+  endMs: number,
+  { nowMs, isForeground }: Pick<AdvanceContext, 'nowMs' | 'isForeground'>,
+): boolean {
+  return isForeground && nowMs >= endMs && nowMs - endMs <= MAX_DETECTION_DELAY_MS;
+}
+
 function completeBlock(state: TimerState, block: BlockPhase, context: AdvanceContext): TimerTransition {
-  const { settings, isForeground } = context;
+  const { settings } = context;
   const endedAtMs = getScheduledEndMs(block);
-  const reason = isForeground ? 'completed' : 'completedInBackground';
+  const reason = isEndObserved(endedAtMs, context) ? 'completed' : 'completedInBackground';
   if (block.kind === 'work') {
     const breakState = enterBreak(state, getUpcomingBreak(state, settings), { nowMs: endedAtMs, settings });
     return endBlock(block, reason, endedAtMs, { ...breakState, completedBlockCount: state.completedBlockCount + 1 });
@@ -40,7 +50,7 @@ function completeBlock(state: TimerState, block: BlockPhase, context: AdvanceCon
 function completeBreak(state: TimerState, endedAtMs: number, context: AdvanceContext): TimerState {
   // The screen stays awake, so without this check a phone left on the desk would log blocks indefinitely.
   const isCycleUnattended = state.phase?.kind === 'longBreak' && state.pendingLog !== null;
-  const shouldAutoStart = context.settings.autoStartWork && context.isForeground && !isCycleUnattended;
+  const shouldAutoStart = context.settings.autoStartWork && isEndObserved(endedAtMs, context) && !isCycleUnattended;
   const identity = shouldAutoStart ? context.createBlockIdentity() : null;
   return identity ? startBlock(state, identity, context) : endBreak(state, endedAtMs);
 }

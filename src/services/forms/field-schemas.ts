@@ -21,7 +21,9 @@ export function createTextSchema(
     .string()
     .trim()
     .min(minLength ?? 0, t('common.validation.required'))
-    .max(max, { error: ({ input }) => t('common.validation.tooLong', { max, length: String(input).length }) });
+    .max(max, {
+      error: ({ input }) => t('common.validation.tooLong', { max, length: z.string().parse(input).length }),
+    });
 }
 
 /** Parses typed text into a whole number within `range`. An empty field means 0. */

@@ -19,9 +19,11 @@ function toPermission({
 async function scheduleNotification(
   channel: NotificationChannel,
   { title, body, fireAtMs, url }: LocalNotification,
+  index: number,
 ): Promise<void> {
   await Notifications.scheduleNotificationAsync({
-    identifier: `${channel}:${fireAtMs}`,
+    // A delivery replaces the earlier one with the same identifier, so a day of blocks leaves no backlog.
+    identifier: `${channel}:${index}`,
     content: {
       title,
       body,
@@ -40,9 +42,9 @@ async function replaceScheduled(
   for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
     if (identifier.startsWith(`${channel}:`)) await Notifications.cancelScheduledNotificationAsync(identifier);
   }
-  for (const notification of notifications) {
+  for (const [index, notification] of notifications.entries()) {
     // iOS rejects a date in the past.
-    if (notification.fireAtMs > Date.now()) await scheduleNotification(channel, notification);
+    if (notification.fireAtMs > Date.now()) await scheduleNotification(channel, notification, index);
   }
 }
 

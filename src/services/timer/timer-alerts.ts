@@ -4,6 +4,7 @@ import type { Translator } from '@/i18n/translator';
 import { getScheduledEndMs } from '@/lib/timer/countdown';
 import { getPhaseDurationMs, getUpcomingBreak } from '@/lib/timer/timer-cycle';
 import { isBreakKind } from '@/lib/timer/timer-state';
+import { selectAccountPhase } from '@/services/account/account-phase';
 import { getCurrentTranslator } from '@/services/account/appearance';
 import type { Services } from '@/services/create-services';
 import { subscribeToNotificationPermission } from '@/services/notifications/notification-permission';
@@ -16,7 +17,7 @@ function listTimerAlerts(accountState: AccountState, { t, formatDuration }: Tran
   const state = selectTimerState(accountState);
   const settings = selectTimerSettings(accountState);
   const { phase } = state;
-  if (!phase || phase.isPaused) return [];
+  if (!phase || phase.isPaused || selectAccountPhase(accountState) !== 'student') return [];
 
   const endMs = getScheduledEndMs(phase);
   const breakMs = getPhaseDurationMs(getUpcomingBreak(state, settings), settings);
@@ -57,5 +58,7 @@ export function startTimerAlerts(services: Services): () => void {
   return () => {
     unsubscribeFromStore();
     unsubscribeFromPermission();
+    // Cancels the alerts after a role change. They stay when the task stops because the app is closing.
+    scheduleAlerts();
   };
 }

@@ -14,16 +14,15 @@ export function startTimerPolling(services: Services): () => void {
   const { store, adapters } = services;
   let lastObservation: { phase: TimerPhase | null; atMs: number } | undefined;
 
-  function pollTimer(isForeground: boolean): void {
+  function pollTimer(): void {
     const isSamePhase = lastObservation?.phase === store.getValue(TIMER_STATE).phase;
-    reconcileTimer(services, isForeground, isSamePhase ? lastObservation?.atMs : undefined);
+    reconcileTimer(services, focusManager.isFocused(), isSamePhase ? lastObservation?.atMs : undefined);
     lastObservation = { phase: store.getValue(TIMER_STATE).phase, atMs: adapters.clock.getNowMs() };
   }
 
-  pollTimer(false);
-  const interval = setInterval(() => pollTimer(focusManager.isFocused()), POLL_INTERVAL_MS);
-  // A focus event reports the new state; the time since the previous poll passed in the opposite one.
-  const unsubscribe = focusManager.subscribe((isFocused) => pollTimer(!isFocused));
+  pollTimer();
+  const interval = setInterval(pollTimer, POLL_INTERVAL_MS);
+  const unsubscribe = focusManager.subscribe(pollTimer);
   return () => {
     clearInterval(interval);
     unsubscribe();

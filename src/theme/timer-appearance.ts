@@ -1,6 +1,7 @@
 import type { PhaseKind, TimerState } from '@/lib/timer/timer-state';
-import type { MascotPose } from '@/theme/mascot-svg';
-import type { ColorName, Theme } from '@/theme/themes';
+
+import type { MascotPose } from './mascot-svg';
+import type { ColorName, Theme } from './themes';
 
 type TimerAppearance = { color: ColorName; gradientName: keyof Theme['gradients']; pose: MascotPose };
 
