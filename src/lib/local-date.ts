@@ -1,4 +1,5 @@
-import { addDays, differenceInCalendarDays, formatISO, parseISO, startOfISOWeek } from 'date-fns';
+import { differenceInCalendarDays, formatISO, parseISO, startOfISOWeek } from 'date-fns';
+import { millisecondsInDay } from 'date-fns/constants';
 
 /** A calendar date as `YYYY-MM-DD`. String order equals date order. */
 export type LocalDate = string;
@@ -10,20 +11,9 @@ export function toLocalDate(instant: Date | number): LocalDate {
   return formatISO(instant, { representation: 'date' });
 }
 
+/** Counts in UTC, where every day has 24 hours; this is several times faster than parsing into local time. */
 export function shiftDate(date: LocalDate, dayCount: number): LocalDate {
-  return toLocalDate(addDays(parseISO(date), dayCount));
-}
-
-const previousDates = new Map<LocalDate, LocalDate>();
-
-/** Cached, because the streak is recounted day by day after every counter tap. */
-export function getPreviousDate(date: LocalDate): LocalDate {
-  let previousDate = previousDates.get(date);
-  if (previousDate === undefined) {
-    previousDate = shiftDate(date, -1);
-    previousDates.set(date, previousDate);
-  }
-  return previousDate;
+  return new Date(Date.parse(date) + dayCount * millisecondsInDay).toISOString().slice(0, 10);
 }
 
 /** Returns the days from `startDate` to `endDate`; negative if `endDate` is earlier. */

@@ -57,3 +57,14 @@ export function groupTotals(activities: readonly StudyActivity[], keyName: Activ
   }
   return totalsByKey;
 }
+
+/** Returns `base + factor × change` key by key, without the keys that are left with no study. */
+export function mergeTotals(base: TotalsByKey, change: TotalsByKey, factor: 1 | -1): TotalsByKey {
+  const totalsByKey = new Map(base);
+  for (const [key, totals] of change) {
+    const sum = addTotals(base.get(key) ?? ZERO_TOTALS, totals, factor);
+    if (sum.sessionCount === 0 && sum.solved === 0) totalsByKey.delete(key);
+    else totalsByKey.set(key, sum);
+  }
+  return totalsByKey;
+}

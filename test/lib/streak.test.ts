@@ -1,3 +1,4 @@
+import { DailyTotals } from '@/lib/daily-totals';
 import { shiftDate } from '@/lib/local-date';
 import { getBestStreak, getCurrentStreak } from '@/lib/streak';
 import { ZERO_TOTALS } from '@/lib/study-totals';
@@ -6,7 +7,7 @@ const GOAL = { effectiveDate: '2027-01-01', dailyMinutesGoal: 50, dailyQuestions
 
 function createHistory(dates, goalHistory = [GOAL]) {
   const totals = { ...ZERO_TOTALS, workSeconds: 3600, solved: 20 };
-  return { totalsByDate: new Map(dates.map((date) => [date, totals])), goalHistory };
+  return { totalsByDate: DailyTotals.fromEntries(dates.map((date) => [date, totals])), goalHistory };
 }
 
 describe('getCurrentStreak', () => {

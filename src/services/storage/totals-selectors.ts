@@ -1,31 +1,24 @@
+import { DailyTotals } from '@/lib/daily-totals';
 import type { LocalDate } from '@/lib/local-date';
 import { memoizeByIdentity } from '@/lib/memoize';
 import type { FocusSession, MockExam, QuestionEntry } from '@/lib/records';
 import type { StudyHistory } from '@/lib/streak';
 import {
-  addTotals,
   groupTotals,
+  mergeTotals,
   toStudyActivity,
-  ZERO_TOTALS,
   type ActivityKey,
   type StudyActivity,
-  type StudyTotals,
   type TotalsByKey,
 } from '@/lib/study-totals';
 
-import type { AccountState } from './account-state';
+import { SIGNED_OUT_STATE, type AccountState } from './account-state';
 import { selectGoalHistory } from './record-selectors';
 import type { Partition } from './table';
 
 type ActivityPartition = Partition<FocusSession | QuestionEntry | MockExam>;
 
-function listActivityPartitions({ tables }: AccountState): ActivityPartition[] {
-  return [
-    ...Object.values(tables.focusSessions),
-    ...Object.values(tables.questionEntries),
-    ...Object.values(tables.mockExams),
-  ];
-}
+const ACTIVITY_COLLECTIONS = ['focusSessions', 'questionEntries', 'mockExams'] as const;
 
 const listActivities = memoizeByIdentity((partition: ActivityPartition) =>
   Object.values(partition)
@@ -33,43 +26,53 @@ const listActivities = memoizeByIdentity((partition: ActivityPartition) =>
     .map(({ record }) => toStudyActivity(record)),
 );
 
-function mergeTotals(target: Map<string, StudyTotals>, source: TotalsByKey, factor: 1 | -1): void {
-  for (const [key, totals] of source) {
-    const sum = addTotals(target.get(key) ?? ZERO_TOTALS, totals, factor);
-    if (sum.sessionCount === 0 && sum.solved === 0) target.delete(key);
-    else target.set(key, sum);
+/** Returns the activity partitions of `state` that `otherState` does not share. */
+function listUnsharedPartitions(state: AccountState, otherState: AccountState): ActivityPartition[] {
+  const partitions: ActivityPartition[] = [];
+  for (const collection of ACTIVITY_COLLECTIONS) {
+    const table = state.tables[collection];
+    const otherTable = otherState.tables[collection];
+    if (table === otherTable) continue;
+    for (const key in table) {
+      const partition = table[key];
+      if (partition && partition !== otherTable[key]) partitions.push(partition);
+    }
   }
+  return partitions;
 }
 
 /**
  * Returns a selector of totals by `keyName`. It subtracts the partitions that were replaced since its last
  * call and adds their replacements, so a write costs one partition however long the history is.
  */
-function createTotalsSelector(keyName: ActivityKey): (state: AccountState) => TotalsByKey {
+function createTotalsSelector<Totals>(
+  keyName: ActivityKey,
+  emptyTotals: Totals,
+  mergeChange: (totals: Totals, change: TotalsByKey, factor: 1 | -1) => Totals,
+): (state: AccountState) => Totals {
   const getPartitionTotals = memoizeByIdentity((partition: ActivityPartition) =>
     groupTotals(listActivities(partition), keyName),
   );
-  let mergedTables: AccountState['tables'] | undefined;
-  let mergedPartitions = new Set<ActivityPartition>();
-  let totalsByKey = new Map<string, StudyTotals>();
+  let previousState = SIGNED_OUT_STATE;
+  let totals = emptyTotals;
 
   return (state) => {
-    if (state.tables === mergedTables) return totalsByKey;
-    const partitions = new Set(listActivityPartitions(state));
-    const removedPartitions = [...mergedPartitions].filter((partition) => !partitions.has(partition));
-    const addedPartitions = [...partitions].filter((partition) => !mergedPartitions.has(partition));
-    if (removedPartitions.length > 0 || addedPartitions.length > 0) totalsByKey = new Map(totalsByKey);
-    for (const partition of addedPartitions) mergeTotals(totalsByKey, getPartitionTotals(partition), 1);
-    for (const partition of removedPartitions) mergeTotals(totalsByKey, getPartitionTotals(partition), -1);
-    mergedTables = state.tables;
-    mergedPartitions = partitions;
-    return totalsByKey;
+    for (const partition of listUnsharedPartitions(state, previousState)) {
+      totals = mergeChange(totals, getPartitionTotals(partition), 1);
+    }
+    for (const partition of listUnsharedPartitions(previousState, state)) {
+      totals = mergeChange(totals, getPartitionTotals(partition), -1);
+    }
+    previousState = state;
+    return totals;
   };
 }
 
-const selectTotalsByDate = createTotalsSelector('date');
-export const selectTotalsBySubjectId = createTotalsSelector('subjectId');
-export const selectTotalsByTopicId = createTotalsSelector('topicId');
+const selectTotalsByDate = createTotalsSelector('date', new DailyTotals(), (totals, change, factor) =>
+  totals.mergeChange(change, factor),
+);
+export const selectTotalsBySubjectId = createTotalsSelector<TotalsByKey>('subjectId', new Map(), mergeTotals);
+export const selectTotalsByTopicId = createTotalsSelector<TotalsByKey>('topicId', new Map(), mergeTotals);
 
 export function selectStudyHistory(state: AccountState): StudyHistory {
   return { totalsByDate: selectTotalsByDate(state), goalHistory: selectGoalHistory(state) };
@@ -86,7 +89,7 @@ export function selectActivitiesBetween(
   startDate: LocalDate,
   endDate: LocalDate,
 ): StudyActivity[] {
-  return listActivityPartitions(state)
+  return ACTIVITY_COLLECTIONS.flatMap((collection) => Object.values<ActivityPartition>(state.tables[collection]))
     .map(listActivities)
     .filter((activities) => {
       const { firstDate, lastDate } = getDateRange(activities);
