@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { bigint, index, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { bigint, date, index, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
 import { defineTimestampColumn } from '../columns.js';
 import { accounts, authTokens } from './accounts.js';
@@ -57,6 +57,20 @@ export const messages = pgTable(
       .on(table.linkId)
       .where(sql`read_at is null`),
   ],
+);
+
+/** A cache of the tasks that are neither done nor deleted, so that counting them does not read finished ones. */
+export const openTasks = pgTable(
+  'open_tasks',
+  {
+    ownerId: uuid('owner_id')
+      .notNull()
+      .references(() => accounts.id, { onDelete: 'cascade' }),
+    taskId: uuid('task_id').notNull(),
+    createdBy: uuid('created_by').notNull(),
+    dueDate: date('due_date'),
+  },
+  (table) => [primaryKey({ columns: [table.ownerId, table.taskId] }), index().on(table.createdBy)],
 );
 
 export const deviceTokens = pgTable(

@@ -143,7 +143,7 @@ export const tasks = pgTable(
     ...defineRecordKeys(table),
     defineParentKey(table, table.subjectId, subjects),
     defineParentKey(table, table.topicId, topics),
-    index().on(table.createdBy),
+    index().on(table.createdBy, table.createdAt),
   ],
 );
 

@@ -10,6 +10,7 @@ export const dailyStats = pgTable(
       .notNull()
       .references(() => accounts.id, { onDelete: 'cascade' }),
     date: date('date').notNull(),
+    workSeconds: bigint('work_seconds', { mode: 'number' }).notNull(),
     minutes: bigint('minutes', { mode: 'number' }).notNull(),
     questions: bigint('questions', { mode: 'number' }).notNull(),
     correct: bigint('correct', { mode: 'number' }).notNull(),

@@ -2,8 +2,9 @@ import { sql } from 'drizzle-orm';
 
 import type { AppContext } from '../../context.js';
 import type { QueryExecutor } from '../../db/database.js';
+import { shiftDate } from '../../lib/dates.js';
 import { getCurrentStreak } from '../stats/service.js';
-import { listLinkedStudents, type LinkedStudent } from './linked-students.js';
+import { buildStudentSource, listLinkedStudents, type LinkedStudent } from './linked-students.js';
 import type { CoachDashboard, StudentDay, StudentOverview } from './student-schemas.js';
 
 const RECENT_DAY_COUNT = 14;
@@ -25,19 +26,12 @@ async function selectStudyFigures(
     select
       student.id,
       (
-        select json_agg(day order by date) from (
+        select coalesce(json_agg(day), '[]') from (
           select
-            today - days_ago as date,
-            (
-              select coalesce(sum(work_seconds), 0) from focus_sessions
-              where owner_id = student.id and local_date = today - days_ago and deleted_at is null
-            ) as "workSeconds",
-            coalesce(questions, 0) as solved,
-            coalesce(goal_met, false) as "goalMet",
-            coalesce(streak_length, 0) as "streakLength"
-          from generate_series(0, ${RECENT_DAY_COUNT - 1}::integer) as days_ago
-          left join daily_stats
-            on owner_id = student.id and date = today - days_ago and date > today - ${RECENT_DAY_COUNT}::integer
+            date, work_seconds as "workSeconds", questions as solved,
+            goal_met as "goalMet", streak_length as "streakLength"
+          from daily_stats
+          where owner_id = student.id and date > today - ${RECENT_DAY_COUNT}::integer and date <= today
         ) as day
       ) as days,
       (
@@ -45,20 +39,21 @@ async function selectStudyFigures(
         where owner_id = student.id and deleted_at is null
           and local_date between last_session.date - ${MAX_ZONE_OFFSET_DAYS}::integer and last_session.date
       ) as "lastSessionEndedAt",
-      (
-        select count(*)::integer from tasks
-        where owner_id = student.id and deleted_at is null and due_date < today and not exists (
-          select from task_completions as completion
-          where (completion.owner_id, completion.id) = (tasks.owner_id, tasks.id)
-            and completion.deleted_at is null and done_at is not null
-        )
-      ) as "overdueTaskCount"
-    from json_to_recordset(${JSON.stringify(students, ['id', 'today'])}) as student(id uuid, today date),
+      (select count(*)::integer from open_tasks where owner_id = student.id and due_date < today) as "overdueTaskCount"
+    from ${buildStudentSource(students)},
     lateral (
       select max(local_date) as date from focus_sessions
       where owner_id = student.id and deleted_at is null and local_date <= today + ${MAX_ZONE_OFFSET_DAYS}::integer
     ) as last_session`);
   return new Map(rows.map((row) => [row.id, row]));
+}
+
+function fillRecentDays(cachedDays: StudentDay[], today: string): StudentDay[] {
+  return Array.from({ length: RECENT_DAY_COUNT }, (_, index) => {
+    const date = shiftDate(today, index + 1 - RECENT_DAY_COUNT);
+    const { workSeconds = 0, solved = 0, goalMet = false } = cachedDays.find((day) => day.date === date) ?? {};
+    return { date, workSeconds, solved, goalMet };
+  });
 }
 
 function toOverview(student: LinkedStudent, figuresById: Map<string, StudyFigures>): StudentOverview {
@@ -77,7 +72,7 @@ function toOverview(student: LinkedStudent, figuresById: Map<string, StudyFigure
     today,
     linkedAt: student.linkedAt.toISOString(),
     lastSyncedAt: student.lastSyncedAt?.toISOString() ?? null,
-    recentDays: figures.days.map(({ date, workSeconds, solved, goalMet }) => ({ date, workSeconds, solved, goalMet })),
+    recentDays: fillRecentDays(figures.days, today),
     streak: getCurrentStreak(figures.days, today),
     lastSessionEndedAt: figures.lastSessionEndedAt && new Date(figures.lastSessionEndedAt).toISOString(),
     overdueTaskCount: figures.overdueTaskCount,

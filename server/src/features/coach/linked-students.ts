@@ -1,4 +1,4 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 
 import type { QueryExecutor } from '../../db/database.js';
 import { accounts, coachLinks, profiles } from '../../db/schema/index.js';
@@ -60,4 +60,13 @@ export async function getLinkedStudent(
     throw new ApiError('not_found', `The account has no active link to student ${studentId}`);
   }
   return student;
+}
+
+/** Returns the FROM clause `student(id, name, today)`. Arrays, unlike JSON, tell the planner the number of rows. */
+export function buildStudentSource(students: LinkedStudent[]): SQL {
+  return sql`unnest(
+    ${sql.param(students.map((student) => student.id))}::uuid[],
+    ${sql.param(students.map((student) => student.displayName))}::text[],
+    ${sql.param(students.map((student) => student.today))}::date[]
+  ) as student(id, name, today)`;
 }

@@ -1,9 +1,9 @@
-import { and, count, desc, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 
 import type { AppContext } from '../../context.js';
 import type { QueryExecutor } from '../../db/database.js';
-import { subjects, taskCompletions, tasks, topics } from '../../db/schema/index.js';
-import { getLinkedStudent, listLinkedStudents, type LinkedStudent } from './linked-students.js';
+import { openTasks, subjects, taskCompletions, tasks, topics } from '../../db/schema/index.js';
+import { buildStudentSource, getLinkedStudent, listLinkedStudents, type LinkedStudent } from './linked-students.js';
 import { addSolvedCounts } from './task-progress.js';
 import { CURSOR_SEPARATOR, type CoachTask, type CoachTaskPage, type TaskPageQuery } from './task-schemas.js';
 
@@ -16,12 +16,11 @@ const matchesCompletion = and(
   isNull(taskCompletions.deletedAt),
 );
 const taskStatus = sql<CoachTask['status']>`
-  case when ${taskCompletions.doneAt} is not null then 'done' when ${tasks.dueDate} < student.today then 'overdue' else 'open' end`;
-
-function buildStudentSource(students: LinkedStudent[]): SQL {
-  const studentsJson = JSON.stringify(students, ['id', 'displayName', 'today']);
-  return sql`json_to_recordset(${studentsJson}) as student(id uuid, "displayName" text, today date)`;
-}
+  case
+    when ${taskCompletions.doneAt} is not null then 'done'
+    when ${tasks.dueDate} < student.today then 'overdue'
+    else 'open'
+  end`;
 
 /** Returns the matching tasks of `students`, newest first. */
 export async function selectCoachTasks(
@@ -57,7 +56,7 @@ export async function selectCoachTasks(
       createdBy,
       coachName,
       studentId: tasks.ownerId,
-      studentName: sql<string>`student."displayName"`,
+      studentName: sql<string>`student.name`,
       subject: { id: subjects.id, name: subjects.name, colorIndex: subjects.colorIndex, iconName: subjects.iconName },
       topic: { id: topics.id, name: topics.name },
       status: taskStatus,
@@ -81,28 +80,44 @@ export async function selectCoachTasks(
   return addSolvedCounts(executor, students, selectedTasks);
 }
 
+/** Open and overdue tasks are found through their cache, since most of a coach's tasks are done. */
+function matchAssignedTasks(coachId: string, status: CoachTask['status'] | undefined): SQL | undefined {
+  if (status === undefined || status === 'done') {
+    return and(eq(tasks.createdBy, coachId), status && isNotNull(taskCompletions.doneAt));
+  }
+  const openTaskKeys = sql`select owner_id, task_id from open_tasks where created_by = ${coachId}`;
+  return and(sql`${[tasks.ownerId, tasks.id]} in (${openTaskKeys})`, eq(taskStatus, status));
+}
+
+async function countOpenTasks(
+  executor: QueryExecutor,
+  coachId: string,
+  students: LinkedStudent[],
+): Promise<Pick<CoachTaskPage, 'openCount' | 'overdueCount'>> {
+  const [{ totalCount, overdueCount } = { totalCount: 0, overdueCount: 0 }] = await executor
+    .select({
+      totalCount: count(),
+      overdueCount: sql`count(*) filter (where ${openTasks.dueDate} < student.today)`.mapWith(Number),
+    })
+    .from(openTasks)
+    .innerJoin(buildStudentSource(students), sql`student.id = ${openTasks.ownerId}`)
+    .where(eq(openTasks.createdBy, coachId));
+  return { openCount: totalCount - overdueCount, overdueCount };
+}
+
 export async function listAssignedTasks(
   { database, clock }: AppContext,
   coachId: string,
   { status, studentId, cursor, limit }: TaskPageQuery,
 ): Promise<CoachTaskPage> {
   const students = await listLinkedStudents(database, coachId, clock.now(), studentId ? [studentId] : undefined);
-  const isAssigned = eq(tasks.createdBy, coachId);
-  const where = and(isAssigned, status && eq(taskStatus, status), cursor && sql`${SORT_COLUMNS} < ${cursor}`);
+  const where = and(matchAssignedTasks(coachId, status), cursor && sql`${SORT_COLUMNS} < ${cursor}`);
   const candidates = await selectCoachTasks(database, students, where, limit + 1);
   const lastTask = candidates.length > limit ? candidates[limit - 1] : undefined;
-  const statusCounts = await database
-    .select({ status: taskStatus, taskCount: count() })
-    .from(tasks)
-    .innerJoin(buildStudentSource(students), matchesStudent)
-    .leftJoin(taskCompletions, matchesCompletion)
-    .where(and(isAssigned, isNull(tasks.deletedAt)))
-    .groupBy(taskStatus);
   return {
     tasks: candidates.slice(0, limit),
     nextCursor: lastTask ? [lastTask.createdAt, lastTask.id, lastTask.studentId].join(CURSOR_SEPARATOR) : null,
-    openCount: statusCounts.find((row) => row.status === 'open')?.taskCount ?? 0,
-    overdueCount: statusCounts.find((row) => row.status === 'overdue')?.taskCount ?? 0,
+    ...(await countOpenTasks(database, coachId, students)),
   };
 }
 

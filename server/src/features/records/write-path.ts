@@ -1,6 +1,7 @@
 import type { Transaction } from '../../db/database.js';
 import { ApiError } from '../../http/errors.js';
 import { lockAccount, updateAccount } from '../account/store.js';
+import { refreshOpenTasks } from '../coach/open-task-cache.js';
 import { refreshDailyStats } from '../stats/cache.js';
 import { addChanges } from './changes.js';
 import { collections } from './collections.js';
@@ -59,6 +60,10 @@ async function writeRecords(
     result.version += accepted.length;
     getStatsDates(name, [...accepted, ...replaced]).forEach((date) => changedDates.add(date));
     hasGoalChanged ||= name === 'goalRevisions';
+    if (name === 'tasks' || name === 'taskCompletions') {
+      const taskIds = accepted.map((record) => record.id);
+      await refreshOpenTasks(transaction, ownerId, taskIds);
+    }
   }
 
   if (result.version > result.previousVersion) {

@@ -11,10 +11,12 @@ type DayTotals = Omit<CachedDay, 'goalMet' | 'streakLength'>;
 /** Returns one row for each of `dates`. Seconds are summed before they are rounded down to minutes. */
 async function sumDays(transaction: Transaction, ownerId: string, dates: string[]): Promise<DayTotals[]> {
   const { rows } = await transaction.execute<DayTotals>(sql`
-    select day::text as date, focus.minutes::float8, answers.questions::float8, answers.correct::float8
+    select
+      day::text as date, focus.seconds::float8 as "workSeconds", (focus.seconds / 60)::float8 as minutes,
+      answers.questions::float8, answers.correct::float8
     from unnest(${sql.param(dates)}::date[]) as day,
     lateral (
-      select coalesce(sum(work_seconds), 0) / 60 as minutes
+      select coalesce(sum(work_seconds), 0) as seconds
       from focus_sessions
       where owner_id = ${ownerId} and local_date = day and deleted_at is null
     ) as focus,
@@ -56,12 +58,16 @@ function evaluateDays(days: DayTotals[], goals: Goal[], precedingDay: CachedDay 
 
 async function upsertCachedDays(transaction: Transaction, ownerId: string, days: CachedDay[]): Promise<void> {
   await transaction.execute(sql`
-    insert into daily_stats (owner_id, date, minutes, questions, correct, goal_met, streak_length)
-    select ${ownerId}, * from json_to_recordset(${JSON.stringify(days)})
-      as (date date, minutes bigint, questions bigint, correct bigint, "goalMet" boolean, "streakLength" integer)
+    insert into daily_stats (owner_id, date, work_seconds, minutes, questions, correct, goal_met, streak_length)
+    select ${ownerId}, * from json_to_recordset(${JSON.stringify(days)}) as (
+      date date, "workSeconds" bigint, minutes bigint, questions bigint, correct bigint,
+      "goalMet" boolean, "streakLength" integer
+    )
     on conflict (owner_id, date) do update
-    set (minutes, questions, correct, goal_met, streak_length) =
-      (excluded.minutes, excluded.questions, excluded.correct, excluded.goal_met, excluded.streak_length)`);
+    set (work_seconds, minutes, questions, correct, goal_met, streak_length) = (
+      excluded.work_seconds, excluded.minutes, excluded.questions, excluded.correct,
+      excluded.goal_met, excluded.streak_length
+    )`);
 }
 
 /**
