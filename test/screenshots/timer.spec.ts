@@ -53,7 +53,8 @@ test('a work block', async ({ t, variant, clock, createAccount, openDevice, capt
   await clickButton(page, t('timer.stopDialog.cancel'));
 
   await clickButton(page, t('timer.controls.resume'));
-  await clock.advanceByMs(18 * MINUTE_MS);
+  const [alert] = await page.evaluate(() => window.tane.standIns.notifier.state.getState().scheduled.timer);
+  await clock.setNowMs(Number(alert?.fireAtMs));
   await expect(page.getByText(t('timer.log.done', { count: 25 }))).toBeVisible();
   await captureScreen('timer-block-sheet');
 
@@ -70,10 +71,6 @@ test('blocks that end unattended', async ({ t, variant, clock, createAccount, op
   await expect(page.getByText(t('timer.permission.denied'))).toBeVisible();
   await captureScreen('timer-permission-denied');
 
-  await page.evaluate(() => {
-    Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
-    document.dispatchEvent(new Event('visibilitychange'));
-  });
   await clock.advanceByMs(40 * MINUTE_MS);
   await page.reload();
   await expect(page.getByText(t('timer.log.completedInBackground', { time: '' }))).toBeVisible();

@@ -10,6 +10,8 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+// Metro bundles the source. The worklets of the CommonJS build capture all of `react-native`, whose getters throw.
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
 jest.mock('expo-audio', () => {
   const player = { play: jest.fn(), seekTo: jest.fn(async () => undefined), remove: jest.fn() };
   return { useAudioPlayer: () => player, createAudioPlayer: () => player, setAudioModeAsync: async () => undefined };

@@ -158,14 +158,20 @@ describe('the cycle', () => {
     expect(services.store.getValue(TIMER_STATE)).toMatchObject({ phase: null, completedBlockCount: 0 });
   });
 
-  test('starts no block in the background', async () => {
-    const services = await startTestBlock('10:00', AUTOMATIC_CYCLE);
-    services.adapters.clock.setNowMs(getInstantMs('11:30'));
+  test.each([
+    { time: '10:30', isForeground: false },
+    { time: '10:31', isForeground: true },
+  ])(
+    'starts no block after a break that ended at 10:30, at $time with isForeground $isForeground',
+    async ({ time, isForeground }) => {
+      const services = await startTestBlock('10:00', AUTOMATIC_CYCLE);
+      services.adapters.clock.setNowMs(getInstantMs(time));
 
-    reconcileTimer(services, false);
+      reconcileTimer(services, isForeground);
 
-    expect(services.store.getValue(TIMER_STATE)).toMatchObject({ phase: null, completedBlockCount: 1 });
-  });
+      expect(services.store.getValue(TIMER_STATE)).toMatchObject({ phase: null, completedBlockCount: 1 });
+    },
+  );
 
   test('resets after more than two idle hours', async () => {
     const services = await startTestBlock();

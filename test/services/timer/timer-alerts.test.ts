@@ -1,9 +1,11 @@
 import type { Profile } from '@/lib/records';
 import { updateProfile } from '@/services/account/profile-actions';
+import { startBackgroundTasks } from '@/services/background-tasks';
 import { requestNotificationPermission } from '@/services/notifications/notification-permission';
 import { dispatchTimerCommand } from '@/services/timer/timer-actions';
 import { startTimerAlerts } from '@/services/timer/timer-alerts';
 
+import { TEST_ACCOUNT_ID } from '../../support/record-builders';
 import type { TestServices } from '../../support/test-services';
 import { getInstantMs } from '../../support/test-time';
 import { advanceMinutes, startTestBlock } from '../../support/timer-fixtures';
@@ -77,4 +79,17 @@ test('schedules again once permission is granted', async () => {
   await requestNotificationPermission(services);
 
   expect(getScheduledAlerts(services)).toMatchObject([{ fireAtMs: getInstantMs('10:25') }]);
+});
+
+test.each([
+  { role: 'student', expectedCount: 1 },
+  { role: 'coach', expectedCount: 0 },
+] as const)('leaves $expectedCount alerts when the app closes with the role $role', async ({ role, expectedCount }) => {
+  const services = await startTestBlock('10:00');
+  stopAlerts = startBackgroundTasks(services);
+
+  services.records.updateRecord('profiles', TEST_ACCOUNT_ID, { role });
+  stopAlerts();
+
+  expect(getScheduledAlerts(services)).toHaveLength(expectedCount);
 });
