@@ -90,3 +90,18 @@ test.each([
 
   expect(body.tasks).toMatchObject([{ solvedCount }]);
 });
+
+test('the progress of a done task leaves out later entries', async () => {
+  const { coach, student } = await signInLinkedPair(api);
+  const task = buildRecord('tasks', { targetQuestionCount: 40 });
+  await student.sync({
+    subjects: [subject],
+    tasks: [task],
+    taskCompletions: [buildRecord('taskCompletions', { id: task.id, doneAt: AFTER_CREATION })],
+    questionEntries: [AFTER_CREATION, NOW].map((createdAt) => buildRecord('questionEntries', { subjectId: subject.id, createdAt })),
+  });
+
+  const { body } = await coach.http.get(`/coach/students/${student.accountId}/tasks`);
+
+  expect(body.tasks).toMatchObject([{ status: 'done', solvedCount: 20 }]);
+});

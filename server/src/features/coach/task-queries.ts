@@ -29,32 +29,19 @@ export async function selectCoachTasks(
   where?: SQL,
   limit?: number,
 ): Promise<CoachTask[]> {
-  const {
-    id,
-    createdAt,
-    updatedAt,
-    title,
-    note,
-    dueDate,
-    subjectId,
-    topicId,
-    targetQuestionCount,
-    createdBy,
-    coachName,
-  } = tasks;
   const query = executor
     .select({
-      id,
-      createdAt,
-      updatedAt,
-      title,
-      note,
-      dueDate,
-      subjectId,
-      topicId,
-      targetQuestionCount,
-      createdBy,
-      coachName,
+      id: tasks.id,
+      createdAt: tasks.createdAt,
+      updatedAt: tasks.updatedAt,
+      title: tasks.title,
+      note: tasks.note,
+      dueDate: tasks.dueDate,
+      subjectId: tasks.subjectId,
+      topicId: tasks.topicId,
+      targetQuestionCount: tasks.targetQuestionCount,
+      createdBy: tasks.createdBy,
+      coachName: tasks.coachName,
       studentId: tasks.ownerId,
       studentName: sql<string>`student.name`,
       subject: { id: subjects.id, name: subjects.name, colorIndex: subjects.colorIndex, iconName: subjects.iconName },
@@ -65,8 +52,8 @@ export async function selectCoachTasks(
     .from(tasks)
     .innerJoin(buildStudentSource(students), matchesStudent)
     .leftJoin(taskCompletions, matchesCompletion)
-    .leftJoin(subjects, and(eq(subjects.ownerId, tasks.ownerId), eq(subjects.id, subjectId)))
-    .leftJoin(topics, and(eq(topics.ownerId, tasks.ownerId), eq(topics.id, topicId)))
+    .leftJoin(subjects, and(eq(subjects.ownerId, tasks.ownerId), eq(subjects.id, tasks.subjectId)))
+    .leftJoin(topics, and(eq(topics.ownerId, tasks.ownerId), eq(topics.id, tasks.topicId)))
     .where(and(isNull(tasks.deletedAt), where))
     .orderBy(...SORT_COLUMNS.map(desc));
   const rows = await (limit === undefined ? query : query.limit(limit));
