@@ -1,6 +1,7 @@
 // Starts the API and then Metro, which receives this script's arguments. When either exits, both stop.
 import { spawn, type ChildProcess } from 'node:child_process';
 import { createInterface } from 'node:readline';
+import { parseArgs } from 'node:util';
 
 import { ROOT_DIRECTORY, SERVER_DIRECTORY } from './directories';
 import { EXPO_CLI_PATH, OFFLINE_ENVIRONMENT } from './expo-cli';
@@ -24,9 +25,16 @@ function superviseChild(child: ChildProcess): void {
 
 /** Metro inherits the terminal, which it needs for its QR code and its key commands. */
 function startMetro(apiPort: string): ChildProcess {
+  const { values } = parseArgs({ options: { port: { type: 'string', default: '8081' } }, strict: false });
+  console.log(`Browser preview: http://localhost:${values.port}`);
   return spawn(process.execPath, [EXPO_CLI_PATH, 'start', 'dev', '--dev-client', ...process.argv.slice(2)], {
     cwd: ROOT_DIRECTORY,
-    env: { ...OFFLINE_ENVIRONMENT, ...process.env, EXPO_PUBLIC_DEV_API_PORT: apiPort },
+    env: {
+      ...OFFLINE_ENVIRONMENT,
+      EXPO_UNSTABLE_HEADLESS: process.stdout.isTTY ? '0' : '1',
+      ...process.env,
+      EXPO_PUBLIC_DEV_API_PORT: apiPort,
+    },
     stdio: 'inherit',
   });
 }
