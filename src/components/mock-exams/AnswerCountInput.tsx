@@ -44,7 +44,6 @@ export function AnswerCountInput({ control, sectionKey, outcome, label, onNext }
       submitBehavior={onNext ? 'submit' : 'blurAndSubmit'}
       returnKeyType={onNext ? 'next' : 'done'}
       inputMode="numeric"
-      placeholder="–"
       selectTextOnFocus
       maxFontSizeMultiplier={1.3}
       style={[styles.input, styles[outcome], isFocused && styles.focused, fieldState.invalid && styles.invalid]}

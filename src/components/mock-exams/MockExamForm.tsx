@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
 import { StudyDateField } from '@/components/questions/StudyDateField';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ScreenScroll } from '@/components/ui/ScreenScroll';
@@ -12,6 +11,7 @@ import { useTranslator } from '@/hooks/useTranslator';
 import { EXAM_TYPES_BY_TRACK, type ExamType } from '@/lib/mock-exams/exam-formats';
 import type { ExamResult } from '@/lib/mock-exams/exam-results';
 
+import { ExamFormFooter } from './ExamFormFooter';
 import { TestInputsCard } from './TestInputsCard';
 
 type Props = { exam?: ExamResult; onSaved: (examId: string) => void };
@@ -24,29 +24,31 @@ export function MockExamForm({ exam, onSaved }: Props): ReactElement {
   const form = useExamForm({ exam, examType, onSaved });
 
   return (
-    <ScreenScroll>
-      {!exam && examTypes.length > 1 && (
-        <SegmentedControl
-          label={t('mockExams.examType')}
-          options={examTypes.map((type) => ({ value: type, label: type }))}
-          value={examType}
-          onChange={setExamType}
-        />
-      )}
-      <TestInputsCard form={form} examType={examType} />
-      <Card>
-        <StudyDateField control={form.control} name="date" />
-        <FormTextField
-          control={form.control}
-          name="title"
-          label={t('mockExams.form.name')}
-          placeholder={t('mockExams.form.namePlaceholder')}
-          icon="document-text"
-          autoCapitalize="words"
-          returnKeyType="done"
-        />
-      </Card>
-      <Button label={t('common.save')} onPress={form.submitForm} />
-    </ScreenScroll>
+    <>
+      <ScreenScroll>
+        {!exam && examTypes.length > 1 && (
+          <SegmentedControl
+            label={t('mockExams.examType')}
+            options={examTypes.map((type) => ({ value: type, label: type }))}
+            value={examType}
+            onChange={setExamType}
+          />
+        )}
+        <TestInputsCard form={form} examType={examType} />
+        <Card>
+          <StudyDateField control={form.control} name="date" />
+          <FormTextField
+            control={form.control}
+            name="title"
+            label={t('mockExams.form.name')}
+            placeholder={t('mockExams.form.namePlaceholder')}
+            icon="document-text"
+            autoCapitalize="words"
+            returnKeyType="done"
+          />
+        </Card>
+      </ScreenScroll>
+      <ExamFormFooter form={form} examType={examType} />
+    </>
   );
 }

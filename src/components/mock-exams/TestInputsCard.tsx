@@ -1,16 +1,12 @@
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { Divider } from '@/components/ui/Divider';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import type { ExamForm } from '@/hooks/mock-exams/useExamForm';
 import { useTranslator } from '@/hooks/useTranslator';
 import type { ExamType } from '@/lib/mock-exams/exam-formats';
-import { getExamNet } from '@/lib/mock-exams/exam-results';
-import { parseTestInput } from '@/services/mock-exams/exam-schema';
 import { SPACE } from '@/theme/metrics';
 
 import { ANSWER_INPUT_WIDTH } from './AnswerCountInput';
@@ -23,12 +19,9 @@ const COLUMNS = [
 
 type Props = { form: ExamForm; examType: ExamType };
 
-/** A row of inputs for each test, above the total net of what was typed so far. */
 export function TestInputsCard({ form, examType }: Props): ReactElement {
-  const { t, formatNumber } = useTranslator();
-  const { control, tests } = form;
-  const inputs = useWatch({ control, name: 'tests' });
-  const sections = tests.flatMap((test) => parseTestInput(t, test, inputs[test.sectionKey])?.data ?? []);
+  const { t } = useTranslator();
+  const { tests } = form;
 
   return (
     <Card>
@@ -59,15 +52,6 @@ export function TestInputsCard({ form, examType }: Props): ReactElement {
           nextTest={tests[testIndex + 1]}
         />
       ))}
-      <Divider />
-      <Row accessible>
-        <Text variant="button" style={styles.label}>
-          {t('mockExams.totalNet')}
-        </Text>
-        <Text variant="title" color="primary">
-          {sections.length > 0 ? formatNumber(getExamNet({ examType, sections })) : '—'}
-        </Text>
-      </Row>
     </Card>
   );
 }

@@ -2,8 +2,6 @@ import { getNet, ZERO_COUNTS, type QuestionCounts } from '@/lib/question-counts'
 import { compareNewestFirst } from '@/lib/questions/record-order';
 import type { MockExam } from '@/lib/records';
 
-import type { ExamType } from './exam-formats';
-
 /** A mock exam from the local store or, for a coach, from the server. */
 export type ExamResult = Pick<MockExam, 'id' | 'createdAt' | 'examType' | 'title' | 'date' | 'sections'>;
 

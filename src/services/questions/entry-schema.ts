@@ -4,6 +4,7 @@ import type { Translate } from '@/i18n/translate';
 import type { LocalDate } from '@/lib/local-date';
 import type { QuestionCounts } from '@/lib/question-counts';
 import type { StudyTarget } from '@/lib/records';
+import { createTargetSchema } from '@/services/forms/field-schemas';
 import { createQuestionCountSchema, type QuestionCountInput } from '@/services/forms/question-count-schema';
 
 export type EntryInput = { target: StudyTarget | null; counts: QuestionCountInput; date: LocalDate };
@@ -15,12 +16,8 @@ export function createStudyDateSchema(t: Translate, today: LocalDate): z.ZodType
 }
 
 export function createEntrySchema(t: Translate, today: LocalDate): z.ZodType<EntryValues, EntryInput> {
-  const targetSchema = z.object(
-    { subjectId: z.string(), topicId: z.string().nullable() },
-    t('questions.entry.targetRequired'),
-  );
   return z.object({
-    target: targetSchema.nullable().pipe(targetSchema),
+    target: createTargetSchema(t),
     counts: createQuestionCountSchema(t).refine(({ solved }) => solved > 0, {
       path: ['solved'],
       message: t('questions.entry.solvedRequired'),
