@@ -62,6 +62,7 @@ test('a work block', async ({ t, variant, clock, createAccount, openDevice, capt
   await captureScreen('timer-celebration');
   await expect(page.getByText(t('timer.celebration.title'))).toBeHidden();
   await clock.advanceByMs(MINUTE_MS);
+  await expect(page.getByRole('timer')).toHaveText(/^0[0-3]/);
   await captureScreen('timer-short-break');
 });
 
@@ -86,7 +87,8 @@ test('blocks that end unattended', async ({ t, variant, clock, createAccount, op
   await expect(page.getByRole('status')).toBeHidden();
   await captureScreen('timer-break-pending');
   await clickButton(page, t('timer.controls.startBreak'));
-  await clock.advanceByMs(4 * MINUTE_MS);
+  await clock.advanceByMs(5 * MINUTE_MS);
+  await expect(page.getByRole('timer')).toHaveText(/^0/);
   await captureScreen('timer-long-break');
 
   await clickButton(page, t('timer.controls.startNext'));
@@ -142,6 +144,7 @@ test('editing the history', async ({ t, variant, createAccount, openDevice, capt
   await page.getByRole('textbox', { name: t('common.counts.correct') }).fill('15');
   await clickButton(page, t('common.save'));
   await expect(page.getByText(t('history.manual'))).toBeVisible();
+  await expect(page.getByRole('status')).toBeHidden();
   await captureScreen('history-manual-session');
 
   await page.getByText(note).click();

@@ -29,24 +29,24 @@ export function SessionRow({ session, onPress }: Props): ReactElement {
         <View style={styles.line} />
       </View>
       <View style={styles.content}>
-        <Row style={styles.heading}>
-          <View style={styles.names}>
-            <Text variant="tag" color="textSubdued">
+        <View>
+          <Row>
+            <Text variant="tag" color="textSubdued" style={styles.timeRange}>
               {`${formatTime(Date.parse(session.startedAt))} – ${formatTime(Date.parse(session.endedAt))}`}
             </Text>
-            <Text variant="label" numberOfLines={2}>
-              {subject?.name}
+            <Text variant="label" color="minutes" maxFontSizeMultiplier={1.3}>
+              {minutes > 0 ? formatDuration(minutes) : t('history.seconds', { count: session.workSeconds })}
             </Text>
-            {topic && (
-              <Text variant="caption" color="textSubdued" numberOfLines={2}>
-                {topic.name}
-              </Text>
-            )}
-          </View>
-          <Text variant="label" color="minutes" maxFontSizeMultiplier={1.3}>
-            {minutes > 0 ? formatDuration(minutes) : t('history.seconds', { count: session.workSeconds })}
+          </Row>
+          <Text variant="label" numberOfLines={2}>
+            {subject?.name}
           </Text>
-        </Row>
+          {topic && (
+            <Text variant="caption" color="textSubdued" numberOfLines={2}>
+              {topic.name}
+            </Text>
+          )}
+        </View>
         <SessionTags session={session} />
         {session.note !== '' && (
           <Text variant="caption" style={styles.note}>
@@ -63,8 +63,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   rail: { alignItems: 'center', gap: SPACE.xs },
   line: { flex: 1, width: 2, borderRadius: RADII.pill, backgroundColor: colors.border },
   content: { flex: 1, gap: 6 },
-  heading: { alignItems: 'flex-start' },
-  names: { flex: 1 },
+  timeRange: { flex: 1 },
   note: {
     overflow: 'hidden',
     paddingHorizontal: SPACE.md,

@@ -8,6 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { useStartBlock } from '@/hooks/timer/useStartBlock';
 import { useTranslator } from '@/hooks/useTranslator';
 import type { BreakKind } from '@/lib/timer/timer-state';
+import { SPACE } from '@/theme/metrics';
 
 const TILES = {
   shortBreak: { icon: 'cafe', color: 'success' },
@@ -33,5 +34,5 @@ export function BreakCard({ kind }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, padding: 14, paddingTop: 2 },
+  card: { gap: SPACE.xs, padding: 14, paddingTop: SPACE.sm },
 });

@@ -13,13 +13,13 @@ const STEP_COUNT = 360;
 
 type Props = { size: number; children: ReactNode };
 
-/** Empties as a countdown runs; for a stopwatch it fills once an hour. */
+/** Empties as a countdown runs; for a stopwatch it is full at each whole hour. */
 export function CountdownRing({ size, children }: Props): ReactElement {
   const { gradients } = useTheme();
   const state = useTimerState();
 
   function getProgress(elapsedSeconds: number): number {
-    if (getCurrentKind(state) === 'stopwatch') return (elapsedSeconds % secondsInHour) / secondsInHour;
+    if (getCurrentKind(state) === 'stopwatch') return (((elapsedSeconds - 1) % secondsInHour) + 1) / secondsInHour;
     return state.phase ? 1 - (elapsedSeconds * 1000) / state.phase.durationMs : 1;
   }
 

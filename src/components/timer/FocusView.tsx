@@ -18,7 +18,7 @@ import { PhaseControls } from './PhaseControls';
 import { ReadyPanel } from './ReadyPanel';
 import { TimerDial } from './TimerDial';
 
-const MIN_DIAL_SIZE = 196;
+const MIN_DIAL_SIZE = 168;
 const MAX_DIAL_SIZE = 340;
 
 export function FocusView(): ReactElement {
@@ -31,7 +31,6 @@ export function FocusView(): ReactElement {
 
   return (
     <ScreenScroll>
-      {state.phase && <PermissionBanner />}
       {isTimerReady(state) && (
         <SegmentedControl
           label={t('timer.modes.label')}
@@ -57,6 +56,7 @@ export function FocusView(): ReactElement {
           {isBreakKind(kind) && <BreakCard kind={kind} />}
         </>
       )}
+      {state.phase && <PermissionBanner />}
     </ScreenScroll>
   );
 }

@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import { useEffect } from 'react';
 
+import { navigateToRoute } from '@/hooks/navigate-to-route';
 import { useServices } from '@/hooks/useServices';
 
 /** A path within the app. The router would hand `//host` or `scheme:` to another app. */
@@ -15,7 +15,7 @@ export function useNotificationTaps(): void {
   useEffect(
     () =>
       notifier.subscribeToTaps((url) => {
-        if (APP_PATH.test(url)) router.navigate(url);
+        if (APP_PATH.test(url)) navigateToRoute(url);
       }),
     [notifier],
   );

@@ -1,5 +1,4 @@
-import { router } from 'expo-router';
-
+import { navigateToRoute } from '@/hooks/navigate-to-route';
 import type { StudyTarget } from '@/lib/records';
 
 import { useStartBlock } from './useStartBlock';
@@ -9,8 +8,6 @@ export function useStartFocus(): (target?: StudyTarget) => void {
   const startBlock = useStartBlock();
   return (target) => {
     startBlock(target);
-    // From a pushed screen, `navigate` would push a second copy of the tabs.
-    if (router.canDismiss()) router.dismissTo('/student/focus');
-    else router.navigate('/student/focus');
+    navigateToRoute('/student/focus');
   };
 }

@@ -31,8 +31,8 @@ export const timer = {
     limit: 'A block holds up to %{max} questions. Start a new block to count more.',
   },
   breakTips: {
-    shortBreak: { title: 'Rest your eyes', message: 'Stand up, drink some water and look out of the window.' },
-    longBreak: { title: 'You finished a full cycle', message: 'Leave your desk, take a walk or have a snack.' },
+    shortBreak: { title: 'Rest your eyes', message: 'Stand up, drink water, look far away.' },
+    longBreak: { title: 'You finished a full cycle', message: 'Take a walk or have a snack.' },
   },
   today: { empty: 'Your sessions will line up here.', history: 'History' },
   desk: { open: 'Desk mode', close: 'Leave desk mode' },

@@ -3,15 +3,14 @@ import type { LocalDate } from '@/lib/local-date';
 import { memoizeByIdentity } from '@/lib/memoize';
 import type { QuestionCounts } from '@/lib/question-counts';
 import type { FocusSession, QuestionEntry } from '@/lib/records';
-import type { TotalsByKey } from '@/lib/study-totals';
 import type { AccountState } from '@/services/storage/account-state';
-import type { Partition } from '@/services/storage/table';
-import { selectStudyHistory } from '@/services/storage/totals-selectors';
+import { findNewestDates, type DateIndex } from '@/services/storage/date-index';
+import type { Partition, Table } from '@/services/storage/table';
 
 function groupLiveRecords<Item extends FocusSession | QuestionEntry>(
   partition: Partition<Item>,
   getKey: (record: Item) => string | null,
-): ReadonlyMap<string, readonly Item[]> {
+): Map<string, Item[]> {
   const recordsByKey = new Map<string, Item[]>();
   for (const { record } of Object.values(partition)) {
     const key = getKey(record);
@@ -24,15 +23,29 @@ const groupEntriesBySessionId = memoizeByIdentity((partition: Partition<Question
   groupLiveRecords(partition, (entry) => entry.sessionId),
 );
 
-const groupSessionsByDate = memoizeByIdentity((partition: Partition<FocusSession>) =>
-  groupLiveRecords(partition, (session) => session.localDate),
+const indexSessions = memoizeByIdentity((partition: Partition<FocusSession>): DateIndex<FocusSession> => {
+  const recordsByDate = groupLiveRecords(partition, (session) => session.localDate);
+  return { recordsByDate, lastDate: [...recordsByDate.keys()].sort().at(-1) ?? '' };
+});
+
+const listSessionIndexes = memoizeByIdentity((table: Table<FocusSession>) =>
+  Object.values(table).map(indexSessions).reverse(),
 );
+
+const listEntryIndexes = memoizeByIdentity((table: Table<QuestionEntry>) =>
+  Object.values(table).map(groupEntriesBySessionId),
+);
+
+function listSessionsOn(indexes: DateIndex<FocusSession>[], date: LocalDate): FocusSession[] {
+  return indexes
+    .filter(({ lastDate }) => lastDate >= date)
+    .flatMap(({ recordsByDate }) => recordsByDate.get(date) ?? [])
+    .sort((left, right) => (left.endedAt < right.endedAt ? 1 : -1));
+}
 
 /** Returns a new array of the entries of a session or a running block: one per date on which it counted questions. */
 export function selectSessionEntries(state: AccountState, sessionId: string): QuestionEntry[] {
-  return Object.values(state.tables.questionEntries).flatMap(
-    (partition) => groupEntriesBySessionId(partition).get(sessionId) ?? [],
-  );
+  return listEntryIndexes(state.tables.questionEntries).flatMap((index) => index.get(sessionId) ?? []);
 }
 
 export function selectSessionCounts(state: AccountState, sessionId: string): QuestionCounts {
@@ -41,25 +54,14 @@ export function selectSessionCounts(state: AccountState, sessionId: string): Que
 
 /** Returns a new array of the sessions that count toward `date`, newest first. */
 export function selectSessionsOn(state: AccountState, date: LocalDate): FocusSession[] {
-  return Object.values(state.tables.focusSessions)
-    .flatMap((partition) => groupSessionsByDate(partition).get(date) ?? [])
-    .sort((left, right) => (left.endedAt < right.endedAt ? 1 : -1));
+  return listSessionsOn(listSessionIndexes(state.tables.focusSessions), date);
 }
-
-const listSessionDates = memoizeByIdentity((totalsByDate: TotalsByKey) =>
-  [...totalsByDate]
-    .filter(([, totals]) => totals.sessionCount > 0)
-    .map(([date]) => date)
-    .sort()
-    .reverse(),
-);
 
 /** A date heads the sessions that follow it. */
 export type TimelineItem = LocalDate | FocusSession;
 
 /** Returns a new array of the latest `dayCount` dates that have sessions, each followed by its sessions. */
 export function selectTimeline(state: AccountState, dayCount: number): TimelineItem[] {
-  return listSessionDates(selectStudyHistory(state).totalsByDate)
-    .slice(0, dayCount)
-    .flatMap((date) => [date, ...selectSessionsOn(state, date)]);
+  const { dates, readIndexes } = findNewestDates(listSessionIndexes(state.tables.focusSessions), dayCount);
+  return dates.flatMap((date) => [date, ...listSessionsOn(readIndexes, date)]);
 }

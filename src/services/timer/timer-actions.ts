@@ -43,7 +43,7 @@ export function dispatchTimerCommand(services: Services, command: TimerCommand):
 
 /** On a cold start a link can act before the first poll, when the stored block has long ended. */
 function getReconciledBlock(services: Services): BlockPhase | null {
-  reconcileTimer(services, false);
+  reconcileTimer(services, true);
   return getActiveBlock(services.store.getValue(TIMER_STATE));
 }
 
