@@ -1,0 +1,57 @@
+const fs = require('node:fs/promises');
+const path = require('node:path');
+
+const { withDangerousMod, withPlugins } = require('expo/config-plugins');
+
+const APP_GROUP = 'group.app.tane.study';
+const ASSETS_DIRECTORY = './assets/widgets';
+
+/** Android's shortest period. It bounds how long a widget shows the previous day after midnight. */
+const UPDATE_PERIOD_MS = 30 * 60 * 1000;
+
+const FONTS = ['700Bold', '800ExtraBold', '900Black'].map(
+  (weight) => `./node_modules/@expo-google-fonts/nunito/${weight}/Nunito_${weight}.ttf`,
+);
+
+/** The names are those of `WIDGET_NAMES`; `resourceName` selects the picker's strings and preview. */
+const ANDROID_WIDGETS = [
+  { name: 'SmallProgress', resourceName: 'small', minWidth: '110dp', targetCellWidth: 2 },
+  { name: 'MediumProgress', resourceName: 'medium', minWidth: '250dp', targetCellWidth: 4 },
+  { name: 'QuestionCounter', resourceName: 'counter', minWidth: '110dp', targetCellWidth: 2 },
+].map(({ resourceName, ...widget }) => ({
+  ...widget,
+  label: `@string/widget_${resourceName}_label`,
+  description: `@string/widget_${resourceName}_summary`,
+  previewImage: `${ASSETS_DIRECTORY}/preview-${resourceName}.png`,
+  minHeight: '110dp',
+  targetCellHeight: 2,
+  resizeMode: 'horizontal|vertical',
+  updatePeriodMillis: UPDATE_PERIOD_MS,
+}));
+
+/** Adds the widget picker's strings in both languages; the library's plugin supports only one. */
+function withPickerStrings(config) {
+  return withDangerousMod(config, [
+    'android',
+    async (modConfig) => {
+      const { projectRoot, platformProjectRoot } = modConfig.modRequest;
+      const outputDirectory = path.join(platformProjectRoot, 'app/src/main/res');
+      await fs.cp(path.join(projectRoot, ASSETS_DIRECTORY, 'res'), outputDirectory, { recursive: true });
+      return modConfig;
+    },
+  ]);
+}
+
+/** Adds the iOS widget extension (targets/widget), its App Group, Live Activities and the Android widgets. */
+module.exports = function withWidgets(config) {
+  const ios = {
+    ...config.ios,
+    entitlements: { ...config.ios.entitlements, 'com.apple.security.application-groups': [APP_GROUP] },
+    infoPlist: { ...config.ios.infoPlist, NSSupportsLiveActivities: true },
+  };
+  return withPlugins({ ...config, ios }, [
+    '@bacons/apple-targets',
+    ['react-native-android-widget', { fonts: FONTS, widgets: ANDROID_WIDGETS }],
+    withPickerStrings,
+  ]);
+};
