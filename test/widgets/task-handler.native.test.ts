@@ -1,0 +1,78 @@
+import type { WidgetRepresentation, WidgetTaskHandlerProps } from 'react-native-android-widget';
+
+import { deriveId } from '@/lib/ids';
+import { createServices, type Services } from '@/services/create-services';
+import { selectRecords } from '@/services/storage/record-selectors';
+import { COUNT_ACTION } from '@/widgets/CounterButton';
+import { handleWidgetTask } from '@/widgets/task-handler';
+
+import { TEST_SUBJECT } from '../support/record-builders';
+import { createTestServices, launchServices } from '../support/test-services';
+import { DAY_MS } from '../support/test-time';
+import { inspectWidget } from '../support/widget-trees';
+
+const screenInfo = { screenWidthDp: 390, screenHeightDp: 844, density: 3, densityDpi: 480 };
+const widgetInfo = { widgetName: 'QuestionCounter', widgetId: 1, width: 160, height: 170, screenInfo };
+
+/** Returns services that have not read storage yet, as on a headless start. */
+async function createHeadlessServices() {
+  const { adapters } = await createTestServices({ records: { subjects: [TEST_SUBJECT] } });
+  return { ...createServices(adapters, 'http://api.tane.test'), adapters };
+}
+
+async function runTask(services: Services, task: Partial<WidgetTaskHandlerProps> = {}) {
+  const drawnWidgets: WidgetRepresentation[] = [];
+  const renderWidget = (widget: WidgetRepresentation) => drawnWidgets.push(widget);
+  await handleWidgetTask(services, { widgetInfo, widgetAction: 'WIDGET_UPDATE', renderWidget, ...task });
+  return drawnWidgets.map(inspectWidget)[0];
+}
+
+async function getClickTask(label: string) {
+  const widget = await runTask(await createHeadlessServices());
+  const button = widget?.clickAreas.find(({ accessibilityLabel }) => accessibilityLabel?.startsWith(label));
+  return { widgetAction: 'WIDGET_CLICK', clickAction: button?.clickAction, clickActionData: button?.clickActionData } as const;
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test('stores each of three overlapping taps on a headless start before it returns', async () => {
+  const correctClick = await getClickTask('Add a correct answer');
+  const wrongClick = await getClickTask('Add a wrong answer');
+  const services = await createHeadlessServices();
+
+  await Promise.all([runTask(services, correctClick), runTask(services, correctClick), runTask(services, wrongClick)]);
+
+  const { store } = await launchServices(services.adapters);
+  expect(selectRecords(store.getState(), 'questionEntries')).toMatchObject([{ solved: 3, correct: 2 }]);
+});
+
+test('draws the new count after a tap', async () => {
+  const widget = await runTask(await createHeadlessServices(), await getClickTask('Add a wrong answer'));
+
+  expect(widget?.texts).toEqual(['Mathematics', '1', '/ 20 questions', '0', 'Correct', '1', 'Wrong']);
+});
+
+test('a periodic update starts the next day at zero', async () => {
+  const services = await createHeadlessServices();
+  await runTask(services, await getClickTask('Add a correct answer'));
+  services.adapters.clock.advanceByMs(DAY_MS);
+
+  expect((await runTask(services))?.label).toBe('Mathematics, 0 of 20 questions');
+});
+
+test('ignores a tap on a widget that was drawn for another account', async () => {
+  const services = await createHeadlessServices();
+  const target = { accountId: deriveId('other-account'), subjectId: TEST_SUBJECT.id, topicId: null };
+
+  await runTask(services, { clickAction: COUNT_ACTION, clickActionData: { outcome: 'correct', target } });
+
+  expect(selectRecords(services.store.getState(), 'questionEntries')).toEqual([]);
+});
+
+test('keeps the last image when storage cannot be read', async () => {
+  const services = await createHeadlessServices();
+  jest.spyOn(console, 'warn').mockImplementation();
+  jest.spyOn(services.adapters.storage, 'multiGet').mockRejectedValue(new Error('database is locked'));
+
+  expect(await runTask(services)).toBeUndefined();
+});
