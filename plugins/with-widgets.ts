@@ -1,7 +1,7 @@
-const fs = require('node:fs/promises');
-const path = require('node:path');
+import fs from 'node:fs/promises';
+import path from 'node:path';
 
-const { withDangerousMod, withPlugins } = require('expo/config-plugins');
+import { withDangerousMod, withPlugins, type ConfigPlugin } from 'expo/config-plugins';
 
 const APP_GROUP = 'group.app.tane.study';
 const ASSETS_DIRECTORY = './assets/widgets';
@@ -30,8 +30,8 @@ const ANDROID_WIDGETS = [
 }));
 
 /** Adds the widget picker's strings in both languages; the library's plugin supports only one. */
-function withPickerStrings(config) {
-  return withDangerousMod(config, [
+const withPickerStrings: ConfigPlugin = (config) =>
+  withDangerousMod(config, [
     'android',
     async (modConfig) => {
       const { projectRoot, platformProjectRoot } = modConfig.modRequest;
@@ -40,14 +40,13 @@ function withPickerStrings(config) {
       return modConfig;
     },
   ]);
-}
 
 /** Adds the iOS widget extension (targets/widget), its App Group, Live Activities and the Android widgets. */
-module.exports = function withWidgets(config) {
+const withWidgets: ConfigPlugin = (config) => {
   const ios = {
     ...config.ios,
-    entitlements: { ...config.ios.entitlements, 'com.apple.security.application-groups': [APP_GROUP] },
-    infoPlist: { ...config.ios.infoPlist, NSSupportsLiveActivities: true },
+    entitlements: { ...config.ios?.entitlements, 'com.apple.security.application-groups': [APP_GROUP] },
+    infoPlist: { ...config.ios?.infoPlist, NSSupportsLiveActivities: true },
   };
   return withPlugins({ ...config, ios }, [
     '@bacons/apple-targets',
@@ -55,3 +54,5 @@ module.exports = function withWidgets(config) {
     withPickerStrings,
   ]);
 };
+
+export default withWidgets;
