@@ -1,5 +1,6 @@
 import type { WidgetTaskHandlerProps } from 'react-native-android-widget';
 
+import type { WidgetSnapshot } from '@/lib/widgets/snapshot-types';
 import type { Services } from '@/services/create-services';
 import { countLiveAnswer } from '@/services/questions/live-counter';
 import { buildWidgetSnapshot } from '@/services/widgets/build-snapshot';
@@ -12,17 +13,21 @@ import { renderAndroidWidget } from './render-widget';
 
 /** Handles an Android widget event. No screen may be mounted, and calls overlap when taps are fast. */
 export async function handleWidgetTask(services: Services, task: WidgetTaskHandlerProps): Promise<void> {
-  const { account, store, writeQueue } = services;
+  const { account, adapters, store, writeQueue } = services;
   if (task.widgetAction === 'WIDGET_DELETED') return;
   await account.restoreSession();
   // After a failed read the store looks signed out, so the widget keeps its last image.
   if (account.status.getState().loadStatus !== 'loaded') return;
 
+  const buildSnapshot = (): WidgetSnapshot => buildWidgetSnapshot(getWidgetSource(services));
   if (task.clickAction === COUNT_ACTION) {
     const { target, outcome } = counterPressSchema.parse(task.clickActionData);
     if (isOwnTarget(store.getState(), target)) countLiveAnswer(services, target, outcome);
+    // The progress widgets show the count too, and no background task runs on a headless start.
+    await adapters.widgets.publishSnapshot(buildSnapshot());
+  } else {
+    task.renderWidget(renderAndroidWidget(task.widgetInfo, buildSnapshot()));
   }
-  task.renderWidget(renderAndroidWidget(task.widgetInfo, buildWidgetSnapshot(getWidgetSource(services))));
   // Android may end the process as soon as the task resolves.
   await writeQueue.flush();
 }

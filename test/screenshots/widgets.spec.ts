@@ -44,6 +44,7 @@ for (const [stateName, figures] of Object.entries(STATES)) {
     const page = await openDevice(await createAccount(buildStudent(variant, figures)), ROUTE);
     const lockOption = page.getByRole('radio', { name: t('widgets.help.lock') });
     await expect(lockOption).toBeVisible();
+    await expect(page.getByText(t('timer.celebration.title'))).toBeHidden();
     await captureScreen(`widgets-${stateName}`);
 
     await lockOption.click();

@@ -25,8 +25,9 @@ function createRing({ radius, ratio, paint, hasGlow, trackOpacity }: Ring): stri
   return [track, ...glow, `<circle ${arc} stroke-width="${STROKE_WIDTH}"/>`].join('');
 }
 
-function createDocument(content: string): string {
-  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 100 100">${content}</svg>`;
+function createDocument(content: string, hasGlow: boolean): string {
+  const viewBox = hasGlow ? '0 0 100 100' : '4 4 92 92';
+  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}">${content}</svg>`;
 }
 
 /** Returns the minutes ring around the questions ring. `idPrefix` must differ between copies mounted together. */
@@ -40,11 +41,12 @@ export function createRingsSvg({ minutes, questions }: WidgetEntry, palette: Wid
 
   const minutesRing = createGradientRing(OUTER_RADIUS, getMetricRatio(minutes), palette.minutesGradient);
   const questionsRing = createGradientRing(INNER_RADIUS, getMetricRatio(questions), palette.questionsGradient);
-  return createDocument(questions.goal > 0 ? minutesRing + questionsRing : minutesRing);
+  return createDocument(questions.goal > 0 ? minutesRing + questionsRing : minutesRing, palette.isDark);
 }
 
 /** Returns the Lock Screen's single ring, which fills with the whole daily goal. */
 export function createGoalRingSvg(entry: WidgetEntry, color: HexColor): string {
   const ratio = getGoalRatio(entry);
-  return createDocument(createRing({ radius: 45, ratio, paint: color, hasGlow: false, trackOpacity: 0.25 }));
+  const ring = createRing({ radius: OUTER_RADIUS, ratio, paint: color, hasGlow: false, trackOpacity: 0.25 });
+  return createDocument(ring, false);
 }

@@ -14,7 +14,7 @@ const METRIC_LINE_HEIGHT = 27.5;
 const COUNTDOWN_LINE_HEIGHT = 17;
 const PILL_HEIGHT = 22;
 const PILL_WIDTH = 46;
-const MIN_DETAILS_WIDTH = 156;
+const MIN_DETAILS_WIDTH = 152;
 const MAX_BUTTON_HEIGHT = 48;
 
 export type WidgetLayout = {
@@ -51,7 +51,7 @@ export function getSmallLayout({ scale, contentWidth, contentHeight }: WidgetLay
 type MediumLayout = { gap: number; ringsSize: number; detailsWidth: number; buttonHeight: number };
 
 export function getMediumLayout({ scale, contentWidth, contentHeight }: WidgetLayout): MediumLayout {
-  const gap = 8 * scale;
+  const gap = 10 * scale;
   const ringsSize = Math.min(contentHeight, contentWidth - gap - MIN_DETAILS_WIDTH * scale);
   const textsHeight = (2 * METRIC_LINE_HEIGHT + COUNTDOWN_LINE_HEIGHT) * scale;
   const buttonHeight = Math.min(MAX_BUTTON_HEIGHT, contentHeight - textsHeight - gap);
