@@ -41,12 +41,20 @@ export function WidgetsSection({ standIns: { widgets, liveTimer, clock }, openRo
         {content ? joinDetails([content.title, content.subtitle, timeText]) : 'Hidden'}
       </p>
       <div className="buttons">
-        <button disabled={!snapshot.counter} onClick={() => tapCounter('correct')}>Tap Correct</button>
-        <button disabled={!snapshot.counter} onClick={() => tapCounter('wrong')}>Tap Wrong</button>
+        <button disabled={!snapshot.counter} onClick={() => tapCounter('correct')}>
+          Tap Correct
+        </button>
+        <button disabled={!snapshot.counter} onClick={() => tapCounter('wrong')}>
+          Tap Wrong
+        </button>
       </div>
       <div className="buttons">
-        <button aria-pressed={platform === 'ios'} onClick={() => widgets.state.setState({ platform: 'ios' })}>iOS</button>
-        <button aria-pressed={platform === 'android'} onClick={() => widgets.state.setState({ platform: 'android' })}>Android</button>
+        <button aria-pressed={platform === 'ios'} onClick={() => widgets.state.setState({ platform: 'ios' })}>
+          iOS
+        </button>
+        <button aria-pressed={platform === 'android'} onClick={() => widgets.state.setState({ platform: 'android' })}>
+          Android
+        </button>
         <button onClick={() => openRoute('/settings/widgets')}>Open previews</button>
       </div>
     </section>

@@ -18,7 +18,10 @@ const STATES: Record<string, Figures> = {
   'four-digits': { minutes: 1020, solvedCounts: [500, 500, 234], dailyQuestionsGoal: 1000, streak: 123 },
 };
 
-function buildStudent(variant: Variant, { minutes, solvedCounts, dailyQuestionsGoal, streak }: Figures): AccountOptions {
+function buildStudent(
+  variant: Variant,
+  { minutes, solvedCounts, dailyQuestionsGoal, streak }: Figures,
+): AccountOptions {
   const name = variant.hasLongNames ? LONGEST_NAMES.subject : { en: 'Mathematics', tr: 'Matematik' }[variant.language];
   const pastDates = Array.from({ length: streak }, (_, index) => shiftDate(TEST_DATE, -1 - index));
   const buildHalfDay = () => buildRecord('focusSessions', { workSeconds: minutes * 30 });

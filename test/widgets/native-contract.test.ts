@@ -57,7 +57,9 @@ test('the Live Activity state has the fields and types of the timer content', ()
 });
 
 test('the module and the widget extension declare the same Live Activity attributes', () => {
-  expect(readSource('modules/live-timer/ios/LiveTimerAttributes.swift')).toBe(readSource('targets/widget/LiveTimerAttributes.swift'));
+  expect(readSource('modules/live-timer/ios/LiveTimerAttributes.swift')).toBe(
+    readSource('targets/widget/LiveTimerAttributes.swift'),
+  );
 });
 
 test('the Kotlin module reads only fields of the timer content', () => {
@@ -68,7 +70,10 @@ test('the Kotlin module reads only fields of the timer content', () => {
   expect(Object.keys(timerFields ?? {})).toEqual(expect.arrayContaining(fieldNames));
 });
 
-test.each(['group.app.tane.study', 'widgetSnapshot', 'widgetTaps'])('the app and the extension share the name %s', (name) => {
-  expect(readSource('src/widgets/native-widget-host.ios.ts')).toContain(`'${name}'`);
-  expect(readSource('targets/widget/SharedStore.swift')).toContain(`"${name}"`);
-});
+test.each(['group.app.tane.study', 'widgetSnapshot', 'widgetTaps'])(
+  'the app and the extension share the name %s',
+  (name) => {
+    expect(readSource('src/widgets/native-widget-host.ios.ts')).toContain(`'${name}'`);
+    expect(readSource('targets/widget/SharedStore.swift')).toContain(`"${name}"`);
+  },
+);

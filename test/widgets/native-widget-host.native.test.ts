@@ -41,7 +41,10 @@ test('iOS reads the acknowledged sequence, and taps whose null topicId was omitt
   mockAppGroup.set('widgetSnapshot', JSON.stringify({ lastEventSequence: 7 }));
   mockAppGroup.set('widgetTaps', JSON.stringify([tap]));
 
-  expect(iosHost.readTapQueue()).toEqual({ acknowledgedSequence: 7, taps: [{ ...tap, target: { ...tap.target, topicId: null } }] });
+  expect(iosHost.readTapQueue()).toEqual({
+    acknowledgedSequence: 7,
+    taps: [{ ...tap, target: { ...tap.target, topicId: null } }],
+  });
 });
 
 test('Android requests an update of every widget', async () => {

@@ -31,18 +31,21 @@ test('the medium widget links to Today, a new block and the counter', async () =
   ]);
 });
 
-describe.each(WIDGET_NAMES.flatMap((name) => [0, 340].map((width) => ({ name, width }))))('$name at $width dp', ({ name, width }) => {
-  test.each<[string, AccountOptions, string]>([
-    ['a met goal', { records: buildGoalDays([TEST_DATE]) }, '20 of 20 questions'],
-    ['a question goal of 0', { ...student, goal: { dailyQuestionsGoal: 0 } }, 'Questions solved: 0'],
-    ['no exam date', { ...student, profile: { examTrack: 'General' } }, '0 of 20 questions'],
-    ['neon in Turkish', { ...student, profile: { theme: 'neon', language: 'tr' } }, '0 soru, hedef 20'],
-    ['a coach', { profile: { role: 'coach' } }, 'Your students'],
-    ['an account before setup', { profile: null }, 'Let’s get started'],
-  ])('builds with an accessibility label for %s', async (_state, options, expectedLabel) => {
-    expect((await renderWidget(name, width, options)).label).toContain(expectedLabel);
-  });
-});
+describe.each(WIDGET_NAMES.flatMap((name) => [0, 340].map((width) => ({ name, width }))))(
+  '$name at $width dp',
+  ({ name, width }) => {
+    test.each<[string, AccountOptions, string]>([
+      ['a met goal', { records: buildGoalDays([TEST_DATE]) }, '20 of 20 questions'],
+      ['a question goal of 0', { ...student, goal: { dailyQuestionsGoal: 0 } }, 'Questions solved: 0'],
+      ['no exam date', { ...student, profile: { examTrack: 'General' } }, '0 of 20 questions'],
+      ['neon in Turkish', { ...student, profile: { theme: 'neon', language: 'tr' } }, '0 soru, hedef 20'],
+      ['a coach', { profile: { role: 'coach' } }, 'Your students'],
+      ['an account before setup', { profile: null }, 'Let’s get started'],
+    ])('builds with an accessibility label for %s', async (_state, options, expectedLabel) => {
+      expect((await renderWidget(name, width, options)).label).toContain(expectedLabel);
+    });
+  },
+);
 
 test('the counter has no buttons without a subject', async () => {
   const { texts, clickAreas } = await renderWidget('QuestionCounter', 160, {});

@@ -30,7 +30,11 @@ async function runTask(services: Services, task: Partial<WidgetTaskHandlerProps>
 async function getClickTask(label: string) {
   const widget = await runTask(await createHeadlessServices());
   const button = widget?.clickAreas.find(({ accessibilityLabel }) => accessibilityLabel?.startsWith(label));
-  return { widgetAction: 'WIDGET_CLICK', clickAction: button?.clickAction, clickActionData: button?.clickActionData } as const;
+  return {
+    widgetAction: 'WIDGET_CLICK',
+    clickAction: button?.clickAction,
+    clickActionData: button?.clickActionData,
+  } as const;
 }
 
 afterEach(() => jest.restoreAllMocks());

@@ -4,7 +4,7 @@ import { getDayProgress, type DayProgress } from '../day-progress';
 import { getGoalOn } from '../goals';
 import { toLocalDate, type LocalDate } from '../local-date';
 import type { StudyHistory } from '../streak';
-import { addTotals, ZERO_TOTALS, type StudyTotals } from '../study-totals';
+import { ZERO_TOTALS, type StudyTotals } from '../study-totals';
 import { getScheduledEndMs } from '../timer/countdown';
 import type { TimerPhase } from '../timer/timer-state';
 
@@ -19,8 +19,8 @@ export type ProgressPoint = {
 type ProgressTimeline = { points: ProgressPoint[]; tapsToGoal: number | null };
 
 function addStudy(history: StudyHistory, date: LocalDate, study: Partial<StudyTotals>): StudyHistory {
-  const totals = addTotals(history.totalsByDate.get(date) ?? ZERO_TOTALS, { ...ZERO_TOTALS, ...study });
-  return { ...history, totalsByDate: new Map(history.totalsByDate).set(date, totals) };
+  const change = new Map([[date, { ...ZERO_TOTALS, ...study }]]);
+  return { ...history, totalsByDate: history.totalsByDate.mergeChange(change, 1) };
 }
 
 function countQuestionsToGoal({ goalHistory, totalsByDate }: StudyHistory, date: LocalDate): number | null {

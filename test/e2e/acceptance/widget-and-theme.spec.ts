@@ -10,7 +10,10 @@ test('the widget shows 5 logged questions, and the app restyles at once', async 
   const getQuestionCount = async () => (await getSnapshot())?.entries[0]?.questions.value;
   await expect.poll(getQuestionCount).toBe(0);
 
-  await page.getByRole('button', { name: t('questions.addEntry') }).first().click();
+  await page
+    .getByRole('button', { name: t('questions.addEntry') })
+    .first()
+    .click();
   await page.getByRole('textbox', { name: t('common.counts.solved') }).click();
   await page.getByRole('textbox', { name: t('common.counts.solved') }).fill('5');
   await page.getByRole('textbox', { name: t('common.counts.correct') }).fill('4');

@@ -1,4 +1,10 @@
-import { findEntryAt, formatCountdownAt, formatEntryLabel, formatMetric, getGoalRatio } from '@/lib/widgets/snapshot-content';
+import {
+  findEntryAt,
+  formatCountdownAt,
+  formatEntryLabel,
+  formatMetric,
+  getGoalRatio,
+} from '@/lib/widgets/snapshot-content';
 import type { WidgetSnapshot } from '@/lib/widgets/snapshot-types';
 import { countLiveAnswer } from '@/services/questions/live-counter';
 import { setLastTarget } from '@/services/study/last-target';
@@ -52,15 +58,18 @@ describe('while the app stays closed', () => {
     ['00:14', '2027-01-09', 0],
     ['00:15', '2027-01-09', 25],
     ['00:00', '2027-01-10', 0],
-  ])('with 50 minutes stored and a block running until 00:15, %s on %s shows %i', async (time, date, expectedMinutes) => {
-    const services = await createTestServices({ records: buildGoalDays([TEST_DATE]) });
-    services.adapters.clock.setNowMs(getInstantMs('23:50'));
-    startFocusBlock(services);
+  ])(
+    'with 50 minutes stored and a block running until 00:15, %s on %s shows %i',
+    async (time, date, expectedMinutes) => {
+      const services = await createTestServices({ records: buildGoalDays([TEST_DATE]) });
+      services.adapters.clock.setNowMs(getInstantMs('23:50'));
+      startFocusBlock(services);
 
-    const snapshot = buildWidgetSnapshot(getWidgetSource(services));
+      const snapshot = buildWidgetSnapshot(getWidgetSource(services));
 
-    expect(getEntry(snapshot, time, date).minutes.value).toBe(expectedMinutes);
-  });
+      expect(getEntry(snapshot, time, date).minutes.value).toBe(expectedMinutes);
+    },
+  );
 
   test('a streak that a block starts after midnight still ends two midnights later', async () => {
     const goal = { dailyMinutesGoal: 25, dailyQuestionsGoal: 0 };
@@ -134,7 +143,10 @@ test('the counter shows the last target with the counts of the app’s counter',
 
   const { counter, entries } = buildWidgetSnapshot(getWidgetSource(services));
 
-  expect(counter).toMatchObject({ title: 'Mathematics · Derivatives', target: { accountId: TEST_ACCOUNT_ID, ...target } });
+  expect(counter).toMatchObject({
+    title: 'Mathematics · Derivatives',
+    target: { accountId: TEST_ACCOUNT_ID, ...target },
+  });
   expect(entries.map(({ wrongCount }) => wrongCount)).toEqual([1, 0, 0]);
 });
 

@@ -45,7 +45,11 @@ test('shows a running block until its scheduled end', async () => {
 test('shows a paused block as fixed text until it would be abandoned', async () => {
   dispatchTimerCommand(services, { type: 'pause' });
 
-  expect(await getShownContent()).toMatchObject({ pausedTimeText: '15:00', pausedRatio: 0.6, expiresAtMs: getInstantMs('12:10') });
+  expect(await getShownContent()).toMatchObject({
+    pausedTimeText: '15:00',
+    pausedRatio: 0.6,
+    expiresAtMs: getInstantMs('12:10'),
+  });
 });
 
 test('moves the interval by the length of a pause', async () => {

@@ -53,7 +53,11 @@ afterEach(() => {
 describe('publishing', () => {
   test.each([
     ['an answer', () => countLiveAnswer(services, target, 'correct'), { questions: { value: 1 } }],
-    ['a new goal', () => saveDailyGoal(services, { dailyMinutesGoal: 90, dailyQuestionsGoal: 0 }), { minutes: { goal: 90 } }],
+    [
+      'a new goal',
+      () => saveDailyGoal(services, { dailyMinutesGoal: 90, dailyQuestionsGoal: 0 }),
+      { minutes: { goal: 90 } },
+    ],
     ['a language change', () => updateProfile(services, { language: 'tr' }), { minutes: { caption: '/ 50 dk' } }],
     [
       'a session from another device',
@@ -161,7 +165,9 @@ describe('queued taps', () => {
 
   test('of another account are dropped', async () => {
     const otherTarget = { ...target, accountId: deriveId('other-account') };
-    widgets.state.setState({ taps: [{ sequence: 1, tappedAtMs: TEST_START_MS, outcome: 'correct', target: otherTarget }] });
+    widgets.state.setState({
+      taps: [{ sequence: 1, tappedAtMs: TEST_START_MS, outcome: 'correct', target: otherTarget }],
+    });
 
     await returnToForeground();
 
