@@ -60,6 +60,7 @@ const config: ExpoConfig = {
     ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
     './plugins/with-exact-alarms.ts',
     './plugins/with-storage-size.ts',
+    './plugins/with-widgets.ts',
   ],
 };
 

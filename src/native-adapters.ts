@@ -7,6 +7,8 @@ import { nativeDeviceLocale } from '@/services/device/device-locale';
 import { nativeSharing } from '@/services/device/sharing';
 import { nativeTokenStorage } from '@/services/device/token-storage';
 import { createNativeNotifier } from '@/services/notifications/native-notifier';
+import { nativeLiveTimer } from '@/services/widgets/native-live-timer';
+import { nativeWidgetHost } from '@/widgets/native-widget-host';
 
 export function createNativeAdapters(): Adapters {
   return {
@@ -16,6 +18,8 @@ export function createNativeAdapters(): Adapters {
     tokenStorage: nativeTokenStorage,
     notifier: createNativeNotifier(),
     sharing: nativeSharing,
+    widgets: nativeWidgetHost,
+    liveTimer: nativeLiveTimer,
     DateTimePicker: NativeDateTimePicker,
   };
 }

@@ -7,6 +7,7 @@ import { ClockSection } from './ClockSection';
 import { LoginsSection } from './LoginsSection';
 import { NotificationsSection } from './NotificationsSection';
 import { SharingSection } from './SharingSection';
+import { WidgetsSection } from './WidgetsSection';
 
 const MASCOT_URL = `data:image/svg+xml,${encodeURIComponent(createMascotSvg('focus', 'body'))}`;
 
@@ -24,6 +25,7 @@ export function DevPanel(preview: Preview): ReactElement {
       <LoginsSection {...preview} />
       <ClockSection {...preview} />
       <NotificationsSection {...preview} />
+      <WidgetsSection {...preview} />
       <SharingSection {...preview} />
     </aside>
   );

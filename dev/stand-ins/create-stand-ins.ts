@@ -5,8 +5,10 @@ import type { Clock } from '@/services/device/clock';
 
 import { createAdjustableClock } from './adjustable-clock';
 import { createMemoryTokenStorage } from './memory-token-storage';
+import { createRecordingLiveTimer } from './recording-live-timer';
 import { createRecordingNotifier } from './recording-notifier';
 import { createRecordingSharing } from './recording-sharing';
+import { createRecordingWidgetHost } from './recording-widget-host';
 
 /**
  * Returns the adapters that the browser preview and Jest use in place of a phone's. Each runs in plain Node
@@ -19,6 +21,8 @@ export function createStandIns(baseClock: Clock) {
     tokenStorage: createMemoryTokenStorage(),
     notifier: createRecordingNotifier(),
     sharing: createRecordingSharing(),
+    widgets: createRecordingWidgetHost(),
+    liveTimer: createRecordingLiveTimer(),
   } satisfies Partial<Adapters>;
 }
 

@@ -5,6 +5,8 @@ import type { Sharing } from './device/sharing';
 import type { TokenStorage } from './device/token-storage';
 import type { Notifier } from './notifications/notifier';
 import type { KeyValueStorage } from './storage/key-value-storage';
+import type { LiveTimer } from './widgets/live-timer';
+import type { WidgetHost } from './widgets/widget-host';
 
 /** The device capabilities that an entry point hands to the app. */
 export type Adapters = {
@@ -14,5 +16,7 @@ export type Adapters = {
   tokenStorage: TokenStorage;
   notifier: Notifier;
   sharing: Sharing;
+  widgets: WidgetHost;
+  liveTimer: LiveTimer;
   DateTimePicker: DateTimePicker;
 };

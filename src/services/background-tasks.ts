@@ -6,6 +6,8 @@ import type { AccountState } from './storage/account-state';
 import { startSyncScheduler } from './sync/sync-scheduler';
 import { startTimerAlerts } from './timer/timer-alerts';
 import { startTimerPolling } from './timer/timer-polling';
+import { startLiveTimerUpdates } from './widgets/live-timer-updates';
+import { startWidgetPublishing } from './widgets/widget-publishing';
 
 type BackgroundTask = {
   /** Returns a function that stops the task. */
@@ -23,6 +25,8 @@ const BACKGROUND_TASKS: readonly BackgroundTask[] = [
   { start: startChannelNaming, isEnabled: () => true },
   { start: startTimerPolling, isEnabled: isStudent },
   { start: startTimerAlerts, isEnabled: isStudent },
+  { start: startLiveTimerUpdates, isEnabled: () => true },
+  { start: startWidgetPublishing, isEnabled: () => true },
 ];
 
 function superviseTask(services: Services, task: BackgroundTask): () => void {
