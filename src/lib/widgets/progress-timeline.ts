@@ -41,7 +41,7 @@ export function getProgressTimeline(history: StudyHistory, phase: TimerPhase | n
   const block = phase?.kind === 'work' && !phase.isPaused ? phase : null;
   const blockEndMs = block ? getScheduledEndMs(block) : todayStartMs;
   const historyAfterBlock = block
-    ? addStudy(history, toLocalDate(blockEndMs), { workSeconds: block.durationMs / 1000 })
+    ? addStudy(history, toLocalDate(blockEndMs), { sessionCount: 1, workSeconds: block.durationMs / 1000 })
     : history;
 
   function getPoint(startsAtMs: number): ProgressPoint {
