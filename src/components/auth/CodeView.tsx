@@ -23,7 +23,7 @@ export function CodeView({ email }: Props): ReactElement {
         <Text color="textSubdued" isCentered>
           {t('auth.code.sentTo')}
         </Text>
-        <Text variant="label" isCentered>
+        <Text variant="label" isCentered style={styles.email}>
           {email}
         </Text>
       </View>
@@ -36,5 +36,6 @@ export function CodeView({ email }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  email: { alignSelf: 'stretch' },
   introduction: { alignItems: 'center', paddingBottom: SPACE.sm },
 });
