@@ -12,6 +12,8 @@ jest.mock('@react-native-community/netinfo', () =>
 );
 // Metro bundles the source. The worklets of the CommonJS build capture all of `react-native`, whose getters throw.
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
+// Test renderers assign no native tags, and the sheet warns about a scroll view without one.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
 jest.mock('expo-audio', () => {
   const player = { play: jest.fn(), seekTo: jest.fn(async () => undefined), remove: jest.fn() };
   return { useAudioPlayer: () => player, createAudioPlayer: () => player, setAudioModeAsync: async () => undefined };
