@@ -33,7 +33,7 @@ export function RoleSheet({ onClose }: Props): ReactElement {
   }
 
   return (
-    <Sheet title={t('settings.role.title')} onClose={onClose}>
+    <Sheet title={t(`settings.role.question.${nextRole}`)} onClose={onClose}>
       <RoleSummary role={nextRole} />
       {isGoalNeeded ? (
         <>

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { TimerSettingsSheet } from '@/components/timer/TimerSettingsSheet';
 import { ListCard } from '@/components/ui/ListCard';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { useCurrentGoal } from '@/hooks/settings/useCurrentGoal';
@@ -31,6 +32,7 @@ export function StudySection(): ReactElement {
     formatExamCountdown(t, profile, today) ?? t(`common.examTracks.${profile.examTrack}`),
     profile.examField && t(`subjects.starter.lists.${profile.examField}`),
   ]);
+  const timerSummary = t('settings.timer.summary', { work: profile.workMin, shortBreak: profile.breakMin });
 
   return (
     <>
@@ -49,6 +51,13 @@ export function StudySection(): ReactElement {
           title={t('setup.examTrack')}
           value={examSummary}
           sheet={ExamChoiceSheet}
+        />
+        <SettingsSheetRow
+          icon="timer"
+          color="minutes"
+          title={t('settings.timer.title')}
+          value={timerSummary}
+          sheet={TimerSettingsSheet}
         />
         <SettingsRow
           icon="people"

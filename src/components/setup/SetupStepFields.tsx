@@ -39,6 +39,6 @@ export function SetupStepFields({ step, draft }: Props): ReactElement {
         </>
       );
     case 'subjects':
-      return <StarterListPreview starterList={draft.starterList} />;
+      return <StarterListPreview starterList={draft.starterList} isFieldHidden />;
   }
 }

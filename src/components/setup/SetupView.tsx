@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
+import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { ScreenScroll } from '@/components/ui/ScreenScroll';
 import { useSetupDraft } from '@/hooks/setup/useSetupDraft';
 import { useStepIndex } from '@/hooks/setup/useStepIndex';
@@ -11,7 +12,6 @@ import type { MascotPose } from '@/theme/mascot-svg';
 import { DURATIONS_MS, SPACE } from '@/theme/metrics';
 
 import { MascotHero } from './MascotHero';
-import { SetupFooter } from './SetupFooter';
 import { SetupHeader } from './SetupHeader';
 import { SetupStepActions } from './SetupStepActions';
 import { SetupStepFields } from './SetupStepFields';
@@ -39,9 +39,9 @@ export function SetupView(): ReactElement {
           <SetupStepFields step={step} draft={draft} />
         </ScreenScroll>
       </Animated.View>
-      <SetupFooter>
+      <ScreenFooter>
         <SetupStepActions step={step} draft={draft} onNext={showNextStep} />
-      </SetupFooter>
+      </ScreenFooter>
     </>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Checkmark } from '@/components/ui/Checkmark';
 import { IconTile } from '@/components/ui/IconTile';
+import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useTranslator } from '@/hooks/useTranslator';
 import { joinDetails } from '@/lib/join-details';
@@ -11,6 +11,7 @@ import { zProfile } from '@/services/api/generated/zod.gen';
 import { SPACE } from '@/theme/metrics';
 
 import { ChoiceCard } from './ChoiceCard';
+import { SelectionBadge } from './SelectionBadge';
 
 const TRACK_TILES = {
   YKS: { icon: 'school', color: 'minutes' },
@@ -36,14 +37,14 @@ export function TrackCards({ value, onChange }: Props): ReactElement {
             onSelect={() => onChange(track)}
             style={styles.card}
           >
-            <View style={styles.symbols}>
-              <IconTile {...TRACK_TILES[track]} />
-              <Checkmark shape="circle" isChecked={track === value} />
-            </View>
-            <Text variant="value">{name}</Text>
+            <Row style={styles.heading}>
+              <IconTile {...TRACK_TILES[track]} size={40} />
+              <Text variant="value">{name}</Text>
+            </Row>
             <Text variant="caption" color="textSubdued">
               {description}
             </Text>
+            {track === value && <SelectionBadge />}
           </ChoiceCard>
         );
       })}
@@ -53,6 +54,6 @@ export function TrackCards({ value, onChange }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
-  card: { flexGrow: 1, flexBasis: '40%' },
-  symbols: { flexDirection: 'row', justifyContent: 'space-between', marginBottom: SPACE.sm },
+  card: { flexGrow: 1, flexBasis: '40%', gap: 6 },
+  heading: { flexWrap: 'wrap' },
 });

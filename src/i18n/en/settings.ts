@@ -7,7 +7,7 @@ export const settings = {
   },
   timer: { title: 'Timer', summary: '%{work} min focus · %{shortBreak} min break' },
   coaches: { title: 'My coaches', summary: 'Add a coach with an invite code' },
-  widgets: { title: 'Widgets', summary: 'See your progress without opening Tane' },
+  widgets: { title: 'Widgets', summary: 'Your progress on the Home Screen' },
   theme: { title: 'Theme', playful: 'Playful', neon: 'Neon' },
   reminder: {
     title: 'Daily reminder',
@@ -25,6 +25,7 @@ export const settings = {
   },
   role: {
     title: 'Role',
+    question: { student: 'Become a student?', coach: 'Become a coach?' },
     switchTo: { student: 'Switch to student', coach: 'Switch to coach' },
     hint: 'Your study data is kept, and you can switch back.',
     changed: { student: 'You’re now a student', coach: 'You’re now a coach' },

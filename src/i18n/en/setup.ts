@@ -7,7 +7,7 @@ export const setup = {
     signedInAs: 'Signed in as %{email}',
     finishAsCoach: 'Start coaching',
   },
-  exam: { title: 'What are you preparing for?', message: 'You can change this whenever you like.' },
+  exam: { title: 'What are you preparing for?', message: 'You can change it any time.' },
   goal: {
     title: 'Pick a daily goal',
     message: 'Reach it every day and your streak grows.',
@@ -21,14 +21,14 @@ export const setup = {
   },
   name: 'Your name',
   roles: {
-    student: { name: 'Student', description: 'Focus, log questions and keep a streak' },
+    student: { name: 'Student', description: 'Run the timer, log questions and keep a streak' },
     coach: { name: 'Coach', description: 'Follow students, assign tasks and message them' },
   },
   examTrack: 'Exam',
   trackDescriptions: {
     YKS: 'University entrance',
     LGS: 'High school entrance',
-    School: 'Classes and school exams',
+    School: 'Classes and exams',
     General: 'A daily study routine',
   },
   examField: 'Field',

@@ -10,7 +10,7 @@ export const settings: Translation<typeof english> = {
   },
   timer: { title: 'Sayaç', summary: '%{work} dk odak · %{shortBreak} dk mola' },
   coaches: { title: 'Koçlarım', summary: 'Davet koduyla koç ekle' },
-  widgets: { title: 'Widget’lar', summary: 'Uygulamayı açmadan ilerlemeni gör' },
+  widgets: { title: 'Widget’lar', summary: 'İlerlemeni Ana Ekran’da gör' },
   theme: { title: 'Tema', playful: 'Eğlenceli', neon: 'Neon' },
   reminder: {
     title: 'Günlük hatırlatma',
@@ -28,6 +28,7 @@ export const settings: Translation<typeof english> = {
   },
   role: {
     title: 'Rol',
+    question: { student: 'Öğrenci olarak devam edilsin mi?', coach: 'Koç olarak devam edilsin mi?' },
     switchTo: { student: 'Öğrenci hesabına geç', coach: 'Koç hesabına geç' },
     hint: 'Çalışma verileri korunur; eski role yeniden dönülebilir.',
     changed: { student: 'Öğrenci hesabına geçildi', coach: 'Koç hesabına geçildi' },

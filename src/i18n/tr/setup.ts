@@ -32,7 +32,7 @@ export const setup: Translation<typeof english> = {
     YKS: 'Üniversiteye giriş',
     LGS: 'Liseye geçiş',
     School: 'Dersler ve yazılılar',
-    General: 'Günlük çalışma düzeni',
+    General: 'Düzenli çalışma',
   },
   examField: 'Alan',
   examDate: 'Sınav tarihi',
