@@ -19,6 +19,8 @@ import { applyOpacity } from '@/theme/themes';
 import { LifetimeTiles } from './LifetimeTiles';
 import { NameSheet } from './NameSheet';
 
+const MAX_HEADING_NAME_LENGTH = 20;
+
 export function ProfileHero(): ReactElement {
   const { t } = useTranslator();
   const styles = useStyles();
@@ -43,7 +45,7 @@ export function ProfileHero(): ReactElement {
           <Row>
             <Tag color="onHero" label={t(`setup.roles.${role}.name`)} />
           </Row>
-          <Text variant="heading" color="onHero">
+          <Text variant={displayName.length > MAX_HEADING_NAME_LENGTH ? 'button' : 'heading'} color="onHero">
             {displayName}
           </Text>
           <Text variant="caption" color="onHero" numberOfLines={1} ellipsizeMode="middle">

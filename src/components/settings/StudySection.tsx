@@ -64,7 +64,8 @@ export function StudySection(): ReactElement {
           color="questions"
           title={t('settings.coaches.title')}
           value={t('settings.coaches.summary')}
-          onPress={() => router.push('/student/coaches')}
+          // `push` would mount a second student layout, and with it a second `TimerHost`.
+          onPress={() => router.dismissTo('/student/coaches')}
         />
       </ListCard>
     </>

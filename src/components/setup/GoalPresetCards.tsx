@@ -13,6 +13,7 @@ import { GOAL_PRESET_NAMES, GOAL_PRESETS } from '@/lib/setup/goal-presets';
 import { SPACE } from '@/theme/metrics';
 
 import { ChoiceCard } from './ChoiceCard';
+import { SelectionBadge } from './SelectionBadge';
 
 const PRESET_TILES = {
   light: { icon: 'walk', color: 'success' },
@@ -41,11 +42,12 @@ export function GoalPresetCards({ form }: Props): ReactElement {
           t('common.units.minutes', { count: goal.dailyMinutesGoal }),
           t('common.units.questions', { count: goal.dailyQuestionsGoal }),
         ];
+        const isSelected = shallow(goal, typedGoal);
         return (
           <ChoiceCard
             key={presetName}
             label={joinDetails([name, ...details])}
-            isSelected={shallow(goal, typedGoal)}
+            isSelected={isSelected}
             onSelect={() => applyPreset(goal)}
             style={styles.card}
           >
@@ -56,6 +58,7 @@ export function GoalPresetCards({ form }: Props): ReactElement {
             <Text variant="tag" color="textSubdued" isCentered maxFontSizeMultiplier={1.3}>
               {details.join('\n')}
             </Text>
+            {isSelected && <SelectionBadge />}
           </ChoiceCard>
         );
       })}

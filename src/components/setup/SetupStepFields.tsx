@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { StarterListPreview } from '@/components/curriculum/StarterListPreview';
 import { Card } from '@/components/ui/Card';
 import type { SetupDraft } from '@/hooks/setup/useSetupDraft';
 import { createExamChoice } from '@/lib/setup/exam-choice';
 import type { SetupStep } from '@/lib/setup/setup-steps';
+import { SPACE } from '@/theme/metrics';
 
 import { ExamDetailFields } from './ExamDetailFields';
 import { GoalPresetCards } from './GoalPresetCards';
@@ -32,7 +34,7 @@ export function SetupStepFields({ step, draft }: Props): ReactElement {
       return (
         <>
           <GoalPresetCards form={draft.goalForm} />
-          <Card>
+          <Card style={styles.steppers}>
             <GoalSteppers form={draft.goalForm} />
           </Card>
           <WeeklyGoalCard form={draft.goalForm} />
@@ -42,3 +44,7 @@ export function SetupStepFields({ step, draft }: Props): ReactElement {
       return <StarterListPreview starterList={draft.starterList} isFieldHidden />;
   }
 }
+
+const styles = StyleSheet.create({
+  steppers: { paddingRight: SPACE.sm },
+});

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createStylesHook } from '@/hooks/useStyles';
 import { useTheme } from '@/hooks/useTheme';
@@ -41,6 +41,7 @@ export function NumberStepper({
   const { t } = useTranslator();
   const { colors } = useTheme();
   const styles = useStyles();
+  const inputWidth = useWindowDimensions().width < 360 ? 64 : 80;
 
   function addToValue(delta: number): void {
     const sum = (parseWholeNumber(value) ?? 0) + delta;
@@ -73,7 +74,11 @@ export function NumberStepper({
             returnKeyType="done"
             selectTextOnFocus
             maxFontSizeMultiplier={1.3}
-            style={[styles.input, { color: colors[color] }, errorMessage !== undefined && styles.invalid]}
+            style={[
+              styles.input,
+              { width: inputWidth, color: colors[color] },
+              errorMessage !== undefined && styles.invalid,
+            ]}
           />
           <IconButton
             icon="add"
@@ -94,7 +99,6 @@ const useStyles = createStylesHook(({ colors }) => ({
   labels: { flexGrow: 1, flexBasis: 84 },
   input: {
     ...TEXT_STYLES.heading,
-    width: 80,
     height: 52,
     padding: 0,
     textAlign: 'center',

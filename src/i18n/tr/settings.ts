@@ -28,7 +28,7 @@ export const settings: Translation<typeof english> = {
   },
   role: {
     title: 'Rol',
-    question: { student: 'Öğrenci olarak devam edilsin mi?', coach: 'Koç olarak devam edilsin mi?' },
+    question: { student: 'Öğrenci olmak ister misiniz?', coach: 'Koç olmak ister misin?' },
     switchTo: { student: 'Öğrenci hesabına geç', coach: 'Koç hesabına geç' },
     hint: 'Çalışma verileri korunur; eski role yeniden dönülebilir.',
     changed: { student: 'Öğrenci hesabına geçildi', coach: 'Koç hesabına geçildi' },

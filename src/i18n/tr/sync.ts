@@ -24,7 +24,7 @@ export const sync: Translation<typeof english> = {
   pendingCount: 'Sırada bekleyen',
   syncNow: 'Şimdi eşitle',
   refused: {
-    title: 'Eşitlenemeyenler (%{count})',
+    title: 'Eşitlenmeyen (%{count})',
     retryAll: 'Tümünü dene',
     deleted: 'silindi',
     discard: 'Değişikliği sil',
