@@ -21,7 +21,7 @@ test('shows a session under its day with its time, subject, topic, questions and
 
   expect(await screen.findByRole('heading', { name: 'Yesterday' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /Chain rule/ })).toHaveTextContent(
-    /8:35 – 0?9:00.*Mathematics.*Derivatives.*25 min.*20 questions · 75%.*Chain rule/,
+    /8:35 – 0?9:00.*25 min.*Mathematics.*Derivatives.*20 questions · 75%.*Chain rule/,
   );
 });
 

@@ -1,6 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createAudioPlayer } from 'expo-audio';
+import { router } from 'expo-router';
 
 import { KeepAwake } from '@/components/timer/KeepAwake';
 import { FEEDBACK_SETTINGS } from '@/services/device/feedback-settings';
@@ -94,6 +95,30 @@ test.each([
   act(() => services.adapters.notifier.simulateTap(url));
 
   expect(getPathname()).toBe(expectedPath);
+});
+
+test('a notification tap in desk mode returns to the existing tabs', async () => {
+  const { services, getPathname } = await renderApp('/student/focus', { services: await startTestBlock() });
+  await pressButton('Desk mode');
+
+  act(() => services.adapters.notifier.simulateTap('/student/focus'));
+
+  expect(getPathname()).toBe('/student/focus');
+  expect(router.canDismiss()).toBe(false);
+});
+
+test('the tap that launches the app opens the Focus tab with the sheet', async () => {
+  const services = await reopenAfterBlock();
+  jest.spyOn(services.adapters.notifier, 'subscribeToTaps').mockImplementationOnce((listener) => {
+    listener('/student/focus');
+    return jest.fn();
+  });
+
+  const { getPathname } = await renderApp('/', { services });
+
+  expect(await screen.findByText('25 minutes done!')).toBeOnTheScreen();
+  expect(getPathname()).toBe('/student/focus');
+  expect(router.canDismiss()).toBe(false);
 });
 
 test.each([
