@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AccuracyTag } from '@/components/subjects/AccuracyTag';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
+import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { StatTile } from '@/components/ui/StatTile';
 import { Tag } from '@/components/ui/Tag';
@@ -11,21 +12,22 @@ import { Text } from '@/components/ui/Text';
 import { useSubjectLegend } from '@/hooks/stats/useSubjectLegend';
 import { useTranslator } from '@/hooks/useTranslator';
 import { joinDetails } from '@/lib/join-details';
-import { getNet, getWrongCount } from '@/lib/question-counts';
+import { getWrongCount } from '@/lib/question-counts';
 import type { ExamTrack } from '@/lib/records';
 import type { DayStats, SubjectTotals } from '@/lib/stats/week-stats';
 import type { SubjectSummary } from '@/lib/study-catalog';
 import { getMinutes } from '@/lib/study-totals';
-import { Row } from '@/components/ui/Row';
+import { formatAccuracyAndNet } from '@/services/stats/stats-labels';
+import { SPACE } from '@/theme/metrics';
 
 import { GoalProgressRows } from './GoalProgressRows';
 
 type Props = { day: DayStats; subjects: readonly SubjectSummary[]; examTrack: ExamTrack; onClose: () => void };
 
 export function DayDetailSheet({ day, subjects, examTrack, onClose }: Props): ReactElement {
-  const { t, formatDate, formatDuration, formatNumber } = useTranslator();
+  const translator = useTranslator();
   const getLegendEntry = useSubjectLegend(subjects);
-  const net = getNet(day.totals, examTrack);
+  const { t, formatDate, formatDuration, formatNumber } = translator;
 
   function renderSubject({ subjectId, totals }: SubjectTotals): ReactElement {
     const { key, title, icon, color } = getLegendEntry(subjectId);
@@ -46,18 +48,18 @@ export function DayDetailSheet({ day, subjects, examTrack, onClose }: Props): Re
 
   return (
     <Sheet title={formatDate(day.date, 'weekdayDayMonth')} onClose={onClose}>
-      {day.isGoalMet && (
-        <Row>
-          <Tag icon="flame" color="streak" label={t('stats.calendar.levels.met')} />
-        </Row>
-      )}
+      <Row style={styles.tags}>
+        {day.isGoalMet && <Tag icon="flame" color="streak" label={t('stats.calendar.levels.met')} />}
+        {day.totals.solved > 0 && (
+          <Tag icon="locate" color="questions" label={formatAccuracyAndNet(translator, day.totals, examTrack)} />
+        )}
+      </Row>
       <GoalProgressRows stats={day} />
       {day.totals.solved > 0 && (
         <Row>
           <StatTile value={formatNumber(day.totals.correct)} label={t('common.counts.correct')} />
           <StatTile value={formatNumber(getWrongCount(day.totals))} label={t('common.counts.wrong')} />
           <StatTile value={formatNumber(day.totals.blankCount)} label={t('common.counts.blank')} />
-          {net !== null && <StatTile value={formatNumber(net)} label={t('common.counts.net')} />}
         </Row>
       )}
       {day.subjectTotals.length === 0 ? (
@@ -70,3 +72,7 @@ export function DayDetailSheet({ day, subjects, examTrack, onClose }: Props): Re
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  tags: { flexWrap: 'wrap', marginVertical: -SPACE.xs },
+});

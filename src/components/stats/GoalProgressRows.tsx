@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ProgressBarRow } from '@/components/subjects/ProgressBarRow';
+import { useTheme } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
 import { getProgressRatio } from '@/lib/goals';
 import { joinDetails } from '@/lib/join-details';
@@ -14,6 +15,7 @@ type Props = { stats: PeriodStats };
 /** Minutes and questions against the goals of a day or a week. */
 export function GoalProgressRows({ stats: { totals, targets } }: Props): ReactElement {
   const { t, formatNumber } = useTranslator();
+  const { gradients } = useTheme();
 
   return (
     <View>
@@ -24,7 +26,7 @@ export function GoalProgressRows({ stats: { totals, targets } }: Props): ReactEl
           <ProgressBarRow
             key={metric}
             icon={METRIC_ICONS[metric]}
-            color={metric}
+            color={gradients[metric][1]}
             title={t(`home.${metric}`)}
             value={
               target > 0

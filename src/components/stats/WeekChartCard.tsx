@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import type { BarSegment } from '@/components/ui/charts/StackedBar';
 import { StackedBarChart, type ChartBar } from '@/components/ui/charts/StackedBarChart';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useSubjectLegend } from '@/hooks/stats/useSubjectLegend';
 import { useTranslator } from '@/hooks/useTranslator';
@@ -85,9 +87,12 @@ export function WeekChartCard({ stats, metric, weekStart, today, subjects, onPre
       <StackedBarChart bars={bars} onPressBar={onPressDay} />
       <View style={styles.line}>
         {latestTarget > 0 && (
-          <Text variant="tag" color="textSubdued">
-            {t('stats.goalLine', { target: latestTarget })}
-          </Text>
+          <Row gap={SPACE.xs}>
+            <Icon name="ellipsis-horizontal-sharp" size={14} color="outline" />
+            <Text variant="tag" color="textSubdued">
+              {t('stats.goalLine', { target: latestTarget })}
+            </Text>
+          </Row>
         )}
         {changePercent !== null && (
           <Text variant="tag" color="textSubdued">

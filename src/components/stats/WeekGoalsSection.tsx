@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { ProgressBarRow } from '@/components/subjects/ProgressBarRow';
 import { Card } from '@/components/ui/Card';
 import { SectionTitle } from '@/components/ui/SectionTitle';
+import { useTheme } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
 import { DAYS_PER_WEEK } from '@/lib/local-date';
 import type { WeekStats } from '@/lib/stats/week-stats';
@@ -15,6 +16,7 @@ type Props = { stats: WeekStats };
 
 export function WeekGoalsSection({ stats }: Props): ReactElement {
   const { t } = useTranslator();
+  const { gradients } = useTheme();
   const goalDayCount = stats.days.filter((day) => day.isGoalMet).length;
 
   return (
@@ -24,7 +26,7 @@ export function WeekGoalsSection({ stats }: Props): ReactElement {
         <GoalProgressRows stats={stats} />
         <ProgressBarRow
           icon="flame"
-          color="streak"
+          color={gradients.streak[1]}
           title={t('stats.goalDays')}
           value={t('stats.goals.ratio', { value: goalDayCount, target: DAYS_PER_WEEK })}
           progress={goalDayCount / DAYS_PER_WEEK}

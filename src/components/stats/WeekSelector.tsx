@@ -41,7 +41,7 @@ export function WeekSelector({ weekStart, history, today, onChange }: Props): Re
         onPress={() => onChange(currentWeekStart)}
         style={styles.dates}
       >
-        <Text variant="control" isCentered aria-live="polite" maxFontSizeMultiplier={1.2}>
+        <Text variant="control" isCentered aria-live="polite" maxFontSizeMultiplier={1.2} style={styles.label}>
           {formatWeekRange(translator, weekStart)}
         </Text>
       </Touchable>
@@ -65,4 +65,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   dates: { flexShrink: 1, minHeight: SIZES.touchTarget, justifyContent: 'center' },
+  label: { marginHorizontal: -6 },
 }));

@@ -1,6 +1,6 @@
 export const stats = {
   metric: 'Show in the chart',
-  goalLine: '- - Goal %{target}',
+  goalLine: 'Goal %{target}',
   goalDays: 'Goal days',
   currentStreak: 'Current streak',
   bestStreak: 'Best streak',
@@ -9,7 +9,7 @@ export const stats = {
   accuracyValue: '%{percent} accuracy',
   netValue: '%{net} net',
   emptyDay: 'Nothing logged on this day.',
-  emptyWeek: { minutes: 'No focus time in this week', questions: 'No questions in this week' },
+  emptyWeek: { minutes: 'No focus time for this week', questions: 'No questions for this week' },
   empty: {
     title: 'Your stats start here',
     message: 'Finish a focus block or log a few questions to see your week take shape.',

@@ -3,7 +3,7 @@ import type { Translation } from '../string-types';
 
 export const stats: Translation<typeof english> = {
   metric: 'Grafikte göster',
-  goalLine: '- - Hedef %{target}',
+  goalLine: 'Hedef %{target}',
   goalDays: 'Hedefe ulaşılan gün',
   currentStreak: 'Güncel seri',
   bestStreak: 'En uzun seri',

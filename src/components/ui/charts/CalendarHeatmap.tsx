@@ -26,10 +26,10 @@ export function CalendarHeatmap({ columnLabels, weeks }: Props): ReactElement {
     return (
       <View key={columnIndex} accessible role="img" aria-label={day.accessibilityLabel} style={styles.column}>
         <HeatmapCell level={day.level} height={CELL_HEIGHT} isOutlined={day.isOutlined}>
-          <Text variant="tag" color={isFull ? 'onPrimary' : 'text'} maxFontSizeMultiplier={1.2}>
+          <Text variant="tag" color={isFull ? 'scrim' : 'text'} maxFontSizeMultiplier={1.2}>
             {day.label}
           </Text>
-          {isFull && <Icon name="flame" size={11} color="onPrimary" />}
+          {isFull && <Icon name="flame" size={11} color="scrim" />}
         </HeatmapCell>
       </View>
     );

@@ -7,7 +7,7 @@ import { applyOpacity } from '@/theme/themes';
 
 const CELL_RADIUS_RATIO = 0.32;
 
-/** Level 3 has a gradient, on which content uses the color `onPrimary`. */
+/** Level 3 has the streak gradient, which is light in both themes and needs dark content. */
 export type HeatLevel = 0 | 1 | 2 | 3;
 
 type Props = { level: HeatLevel; height: number; isOutlined?: boolean; children?: ReactNode };
@@ -15,16 +15,17 @@ type Props = { level: HeatLevel; height: number; isOutlined?: boolean; children?
 export function HeatmapCell({ level, height, isOutlined, children }: Props): ReactElement {
   const { colors, gradients } = useTheme();
   const borderRadius = height * CELL_RADIUS_RATIO;
+  const [streakColor] = gradients.streak;
   const backgroundColor = [
     colors.surfaceInset,
-    applyOpacity(colors.primary, 0.2),
-    applyOpacity(colors.primary, 0.45),
-    colors.primary,
+    applyOpacity(streakColor, 0.18),
+    applyOpacity(streakColor, 0.4),
+    streakColor,
   ][level];
 
   return (
     <View style={[styles.cell, { height, borderRadius, backgroundColor }]}>
-      {level === 3 && <GradientFill colors={gradients.button} borderRadius={borderRadius} />}
+      {level === 3 && <GradientFill colors={gradients.streak} borderRadius={borderRadius} />}
       {isOutlined && <View style={[styles.outline, { borderRadius, borderColor: colors.text }]} />}
       {children}
     </View>
