@@ -35,6 +35,8 @@ export default function StudentTabsLayout(): ReactElement {
       <Tabs.Screen name="today" />
       <Tabs.Screen name="questions" />
       <Tabs.Screen name="focus" />
+      <Tabs.Screen name="subjects" />
+      <Tabs.Screen name="stats" />
     </Tabs>
   );
 }
