@@ -1,1 +1,44 @@
-export const links = {};
+export const links = {
+  title: 'Coaches',
+  shortcut: { addTitle: 'Link a coach', addSubtitle: 'Share your progress and get tasks' },
+  yourCoaches: 'Your coaches',
+  linkedOn: 'Linked: %{day}',
+  sendMessage: 'Message %{name}',
+  limitReached: 'You have %{count} coaches, the most allowed. Remove one to add another.',
+  invite: {
+    title: 'Study with a coach',
+    message: 'Create a code and give it to your coach. It works once, for 24 hours.',
+    create: 'Create invite code',
+    codeTitle: 'Your invite code',
+    codeLabel: 'Invite code: %{code}',
+    instruction: 'Your coach enters it in Tane. It works once.',
+    expiry: 'Expires: %{day}, %{time}',
+    copy: 'Copy',
+    copied: 'Code copied',
+    share: 'Share',
+    shareText: 'My Tane invite code is %{code}. Enter it under “Add student” by %{day}, %{time}.',
+    replace: 'Replace with a new code',
+  },
+  access: {
+    title: 'What a coach sees',
+    visibleTitle: 'Can see',
+    visible: 'Your name, goals, study time, questions, mock exams, topic progress and tasks.',
+    hiddenTitle: 'Never sees',
+    hidden: 'Your email address, session notes, flashcards, quizzes and AI notes.',
+    controlTitle: 'You decide',
+    control: 'Give a code only to someone you know. Removing a coach ends their access at once.',
+  },
+  unlink: {
+    title: 'Remove %{name}?',
+    label: 'Remove %{name}',
+    removed: '%{name} was removed',
+    student: {
+      action: 'Remove coach',
+      message: 'They stop seeing your progress at once and your conversation closes. Their tasks become your own.',
+    },
+    coach: {
+      action: 'Remove student',
+      message: 'You stop seeing their progress and your conversation closes. They keep the tasks you assigned.',
+    },
+  },
+};

@@ -1,1 +1,18 @@
-export const messages = {};
+export const messages = {
+  noThreads: {
+    title: 'No conversations yet',
+    student: 'Link a coach to ask questions and hear back here.',
+    coach: 'Each student you add gets a conversation here.',
+  },
+  preview: { own: 'You: %{body}', draft: 'Draft: %{body}', failed: 'Not sent: %{body}', none: 'No messages yet' },
+  empty: { title: 'Say hello', message: 'Messages between the two of you show up here.' },
+  closed: {
+    title: 'This conversation is closed',
+    message: 'You are no longer linked, so its messages can’t be read or sent.',
+  },
+  composer: { label: 'Message', placeholder: 'Write a message', send: 'Send', counter: '%{length} / %{max}' },
+  status: { sending: 'Sending', failed: 'Not sent', sent: 'Sent', read: 'Read' },
+  you: 'You',
+  olderFailed: 'Couldn’t load older messages.',
+  discard: { title: 'Delete this message?', message: 'It hasn’t been sent.' },
+};

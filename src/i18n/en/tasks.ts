@@ -1,1 +1,40 @@
-export const tasks = {};
+export const tasks = {
+  add: 'Add a task',
+  editTitle: 'Edit task',
+  added: 'Task added',
+  delete: 'Delete task',
+  deleted: 'Task deleted',
+  complete: 'Mark done',
+  completed: 'Task done. Nice work!',
+  reopen: 'Mark not done',
+  reopened: 'Task is open again',
+  startFocus: 'Start focus: %{title}',
+  fromCoach: 'from %{name}',
+  progress: '%{solved} / %{target}',
+  targetReached: 'Question target reached: %{title}',
+  groups: { overdue: 'Overdue', today: 'Today', upcoming: 'Upcoming', undated: 'No due date', done: 'Done' },
+  due: {
+    overdue: { one: 'Due yesterday', other: '%{count} days overdue' },
+    done: 'Done: %{day}',
+  },
+  form: {
+    title: 'Task',
+    titlePlaceholder: 'For example, 40 paragraph questions',
+    dueDate: 'Due date',
+    nextWeek: 'In a week',
+    target: 'Question target',
+    targetCaption: '0 means no target',
+    note: 'Note',
+    notePlaceholder: 'Book, pages, test numbers…',
+  },
+  coachTask: {
+    title: 'Task from your coach',
+    explanation: 'Only %{name} can change or withdraw this task.',
+  },
+  empty: {
+    title: 'Plan your next step',
+    message: 'Add a task with a due date or a question target, and tick it off here.',
+  },
+  allDone: { title: 'All done!', message: 'No task is waiting. Take a break, or plan the next one.' },
+  moreCount: { one: '%{count} more task', other: '%{count} more tasks' },
+};

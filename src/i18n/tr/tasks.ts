@@ -1,4 +1,40 @@
 import type { tasks as english } from '../en/tasks';
 import type { Translation } from '../string-types';
 
-export const tasks: Translation<typeof english> = {};
+export const tasks: Translation<typeof english> = {
+  add: 'Görev ekle',
+  editTitle: 'Görevi düzenle',
+  added: 'Görev eklendi',
+  delete: 'Görevi sil',
+  deleted: 'Görev silindi',
+  complete: 'Tamamla',
+  completed: 'Görev tamam. Eline sağlık!',
+  reopen: 'Yeniden aç',
+  reopened: 'Görev yeniden açıldı',
+  startFocus: 'Çalışmaya başla: %{title}',
+  fromCoach: '%{name} Hoca',
+  progress: '%{solved} / %{target}',
+  targetReached: 'Soru hedefine ulaştın: %{title}',
+  groups: { overdue: 'Gecikti', today: 'Bugün', upcoming: 'Yaklaşan', undated: 'Son günü yok', done: 'Tamamlandı' },
+  due: { overdue: '%{count} gün gecikti', done: 'Tamamlandı: %{day}' },
+  form: {
+    title: 'Görev',
+    titlePlaceholder: 'Örneğin 40 paragraf sorusu',
+    dueDate: 'Son gün',
+    nextWeek: 'Haftaya',
+    target: 'Soru hedefi',
+    targetCaption: 'Hedef yoksa 0',
+    note: 'Not',
+    notePlaceholder: 'Kaynak, sayfa, test numarası…',
+  },
+  coachTask: {
+    title: 'Koçundan görev',
+    explanation: 'Bu görevi yalnızca %{name} değiştirebilir veya geri çekebilir.',
+  },
+  empty: {
+    title: 'Sıradaki adımını planla',
+    message: 'Son günü ya da soru hedefi olan bir görev ekle, bitince burada işaretle.',
+  },
+  allDone: { title: 'Hepsi tamam!', message: 'Bekleyen görevin yok. Mola ver ya da yenisini planla.' },
+  moreCount: '%{count} görev daha',
+};
