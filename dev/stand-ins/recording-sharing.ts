@@ -12,6 +12,6 @@ export function createRecordingSharing(): Sharing & { state: StoreApi<SharingSta
     state,
     shareText: async (lastText) => state.setState({ lastText }),
     shareCsvFile: async (fileName, content) => state.setState({ lastFile: { fileName, content } }),
-    deleteSharedFiles: async () => state.setState({ lastFile: null }),
+    deleteSharedFiles: () => state.setState({ lastFile: null }),
   };
 }

@@ -88,10 +88,7 @@ export class AccountSession {
     await store.clearAccounts();
     this.status.setState({ isTokenExpired: false });
     queryClient.removeQueries();
-    await Promise.all([
-      adapters.tokenStorage.deleteToken(),
-      adapters.notifier.clearAll(),
-      adapters.sharing.deleteSharedFiles(),
-    ]);
+    await Promise.all([adapters.tokenStorage.deleteToken(), adapters.notifier.clearAll()]);
+    adapters.sharing.deleteSharedFiles();
   }
 }

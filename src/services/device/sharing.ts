@@ -7,7 +7,7 @@ export type Sharing = {
   shareText: (text: string) => Promise<void>;
   shareCsvFile: (fileName: string, content: string) => Promise<void>;
   /** A file stays in the cache after it is shared, since the receiving app may read it later. */
-  deleteSharedFiles: () => Promise<void>;
+  deleteSharedFiles: () => void;
 };
 
 const DIRECTORY_NAME = 'exports';
@@ -25,7 +25,7 @@ export const nativeSharing: Sharing = {
     await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
   },
 
-  async deleteSharedFiles() {
+  deleteSharedFiles() {
     const directory = new Directory(Paths.cache, DIRECTORY_NAME);
     if (directory.exists) directory.delete();
   },
