@@ -52,6 +52,18 @@ test('the start link starts a block from a cold start, and again each time it is
   expect(selectActivePhase(services.store.getState())).toMatchObject({ endsAtMs: getInstantMs('11:25') });
 });
 
+test('the start link does not act again when the Focus tab is reopened', async () => {
+  const { services } = await renderApp('/student/focus?action=start', ACCOUNT);
+  await pressButton('Not now');
+  await pressButton('Stop');
+  await pressButton('Discard block');
+  await pressButton('History');
+
+  act(() => services.adapters.notifier.simulateTap('/student/focus'));
+
+  expect(await screen.findByRole('button', { name: 'Start' })).toBeOnTheScreen();
+});
+
 test('shows 01:00 when the first tick arrives after 24 minutes', async () => {
   const { advanceTime } = await renderApp('/student/focus', { services: await startTestBlock() });
 
