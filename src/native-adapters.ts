@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { NativeDateTimePicker } from '@/components/ui/NativeDateTimePicker';
 import type { Adapters } from '@/services/adapters';
+import { createNativeModel } from '@/services/ai/native-model';
 import { systemClock } from '@/services/device/clock';
 import { nativeDeviceLocale } from '@/services/device/device-locale';
 import { nativeSharing } from '@/services/device/sharing';
@@ -20,6 +21,7 @@ export function createNativeAdapters(): Adapters {
     sharing: nativeSharing,
     widgets: nativeWidgetHost,
     liveTimer: nativeLiveTimer,
+    model: createNativeModel(),
     DateTimePicker: NativeDateTimePicker,
   };
 }

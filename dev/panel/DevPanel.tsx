@@ -5,6 +5,7 @@ import { createMascotSvg } from '@/theme/mascot-svg';
 import type { Preview } from '../preview/preview-api';
 import { ClockSection } from './ClockSection';
 import { LoginsSection } from './LoginsSection';
+import { ModelSection } from './ModelSection';
 import { NotificationsSection } from './NotificationsSection';
 import { SharingSection } from './SharingSection';
 import { WidgetsSection } from './WidgetsSection';
@@ -26,6 +27,7 @@ export function DevPanel(preview: Preview): ReactElement {
       <ClockSection {...preview} />
       <NotificationsSection {...preview} />
       <WidgetsSection {...preview} />
+      <ModelSection {...preview} />
       <SharingSection {...preview} />
     </aside>
   );

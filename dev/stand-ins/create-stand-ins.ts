@@ -9,6 +9,7 @@ import { createRecordingLiveTimer } from './recording-live-timer';
 import { createRecordingNotifier } from './recording-notifier';
 import { createRecordingSharing } from './recording-sharing';
 import { createRecordingWidgetHost } from './recording-widget-host';
+import { createTemplateModel } from './template-model';
 
 /**
  * Returns the adapters that the browser preview and Jest use in place of a phone's. Each runs in plain Node
@@ -23,6 +24,7 @@ export function createStandIns(baseClock: Clock) {
     sharing: createRecordingSharing(),
     widgets: createRecordingWidgetHost(),
     liveTimer: createRecordingLiveTimer(),
+    model: createTemplateModel(),
   } satisfies Partial<Adapters>;
 }
 

@@ -1,3 +1,4 @@
+import type { OnDeviceModel } from './ai/on-device-model';
 import type { Clock } from './device/clock';
 import type { DateTimePicker } from './device/date-time-picker';
 import type { DeviceLocale } from './device/device-locale';
@@ -18,5 +19,6 @@ export type Adapters = {
   sharing: Sharing;
   widgets: WidgetHost;
   liveTimer: LiveTimer;
+  model: OnDeviceModel;
   DateTimePicker: DateTimePicker;
 };

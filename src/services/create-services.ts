@@ -6,6 +6,7 @@ import { toLocalDate, type LocalDate } from '@/lib/local-date';
 import { AccountSession } from './account/account-session';
 import type { Adapters } from './adapters';
 import { createApiClient, type ApiClient } from './api/api-client';
+import { NetworkGate } from './api/network-gate';
 import { AccountStore } from './storage/account-store';
 import { DeviceStore } from './storage/device-store';
 import { RecordWriter } from './storage/record-writer';
@@ -16,6 +17,7 @@ import { SyncEngine } from './sync/sync-engine';
 export type Services = {
   adapters: Adapters;
   client: ApiClient;
+  networkGate: NetworkGate;
   queryClient: QueryClient;
   writeQueue: WriteQueue;
   device: DeviceStore;
@@ -40,8 +42,10 @@ export function createServices(adapters: Adapters, apiUrl: string): Services {
   const device = new DeviceStore(storage, writeQueue, locale.getLanguageTag());
   const store = new AccountStore(storage, writeQueue);
   const account = new AccountSession({ adapters, device, store, queryClient });
+  const networkGate = new NetworkGate();
   const client = createApiClient({
     apiUrl,
+    networkGate,
     getToken: () => account.getToken(),
     onAuthenticatedRequestError: (error) => account.handleRequestError(error),
   });
@@ -49,6 +53,7 @@ export function createServices(adapters: Adapters, apiUrl: string): Services {
   return {
     adapters,
     client,
+    networkGate,
     queryClient,
     writeQueue,
     device,

@@ -4,6 +4,7 @@ import type { Adapters } from '@/services/adapters';
 import type { DateTimePickerProps } from '@/services/device/date-time-picker';
 
 import { createStandIns } from '../../dev/stand-ins/create-stand-ins';
+import { createFakeModel } from './fake-model';
 import { createMemoryStorage } from './memory-storage';
 import { TEST_START_MS, TEST_TIME_ZONE } from './test-time';
 
@@ -22,6 +23,7 @@ export function createFakeAdapters() {
       uses24HourClock: (): boolean | null => true,
     },
     storage: createMemoryStorage(),
+    model: createFakeModel(),
     DateTimePicker: FakeDateTimePicker,
   } satisfies Adapters;
 }

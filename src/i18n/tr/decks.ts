@@ -1,4 +1,60 @@
 import type { decks as english } from '../en/decks';
 import type { Translation } from '../string-types';
 
-export const decks: Translation<typeof english> = {};
+export const decks: Translation<typeof english> = {
+  title: 'Desteler',
+  deck: 'Deste',
+  newDeck: 'Yeni deste',
+  editDeck: 'Adı veya konuyu değiştir',
+  deleteDeck: 'Desteyi sil',
+  chooseDeck: 'Deste seç',
+  cardCount: '%{count} kart',
+  dueCount: '%{count} tekrar',
+  dueCards: '%{count} kart tekrar bekliyor',
+  empty: {
+    title: 'Henüz desten yok',
+    message: 'Aklında tutmak istediklerini kartlara yaz, Tane zamanı gelince karşına çıkarsın.',
+  },
+  missing: { title: 'Bu deste artık yok', message: 'Başka bir cihazda silinmiş olabilir.' },
+  form: { title: 'Deste adı', topicRequired: 'Bir konu da seç veya bu alanı temizle.' },
+  deletion: {
+    title: '“%{title}” silinsin mi?',
+    message: 'İçindeki kartlar da silinir. Mini test sonuçların kalır.',
+    done: 'Deste silindi',
+  },
+  detail: {
+    cards: 'Kartlar',
+    due: 'Bugün',
+    learned: 'Öğrenilen',
+    caughtUp: 'Tekrarların tamam',
+    generate: 'Notlardan kart',
+    quiz: 'Mini test çöz',
+    emptyTitle: 'Henüz kart yok',
+    emptyMessage: 'Ön yüze bir soru, arka yüze cevabını yaz.',
+  },
+  card: {
+    add: 'Kart ekle',
+    edit: 'Kartı düzenle',
+    delete: 'Kartı sil',
+    deleted: 'Kart silindi',
+    front: 'Ön yüz (soru)',
+    back: 'Arka yüz (cevap)',
+    saveAndAdd: 'Kaydet ve yenisini ekle',
+    new: 'Yeni',
+    due: 'Tekrar',
+  },
+  review: {
+    start: 'Tekrara başla',
+    position: 'Sıra: %{position}, toplam: %{total}',
+    flipHint: 'Çevirmek için karta dokun',
+    showAnswer: 'Cevabı göster',
+    prompt: 'Ne kadar iyi hatırladın?',
+    ratings: { again: 'Tekrar', hard: 'Zor', good: 'İyi', easy: 'Kolay' },
+    finishedTitle: 'Tekrar bitti!',
+    finishedMessage: 'Her kart, tam unutmak üzereyken yeniden karşına çıkar.',
+    nothingDueMessage: 'Bugün tekrar bekleyen kart yok.',
+    reviewed: 'Tekrar edilen',
+    recalled: 'İlk seferde bilinen',
+    nextReview: 'Sonraki tekrar',
+  },
+};

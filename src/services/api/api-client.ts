@@ -1,11 +1,13 @@
 import { create as createAxios, isAxiosError } from 'axios';
 
 import { createClient, type Client } from './generated/client';
+import type { NetworkGate } from './network-gate';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 
 type Options = {
   apiUrl: string;
+  networkGate: NetworkGate;
   getToken: () => Promise<string | null>;
   /** Called for a failed request that carried the token that is still current. */
   onAuthenticatedRequestError: (error: unknown) => void;
@@ -14,12 +16,14 @@ type Options = {
 export type ApiClient = Client;
 
 /** Creates the client that every generated SDK function takes as `client`. */
-export function createApiClient({ apiUrl, getToken, onAuthenticatedRequestError }: Options): ApiClient {
+export function createApiClient({ apiUrl, networkGate, getToken, onAuthenticatedRequestError }: Options): ApiClient {
   const instance = createAxios({ timeout: REQUEST_TIMEOUT_MS });
 
   instance.interceptors.request.use(async (config) => {
     const token = await getToken();
     if (token !== null) config.headers.setAuthorization(`Bearer ${token}`);
+    // Last, so that nothing is awaited between this and the request. The timeout starts afterwards.
+    await networkGate.waitUntilOpen();
     return config;
   });
 
