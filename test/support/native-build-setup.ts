@@ -25,13 +25,13 @@ function exportBundles(buildDirectory: string): void {
   }
 }
 
-/** Prebuild writes into its project, so it runs on a copy. */
+/** Prebuild and its plugins write into the working directory, so it runs in a copy of the project. */
 function generateNativeProjects(buildDirectory: string): void {
   for (const name of PREBUILD_INPUTS.filter(existsSync)) {
     cpSync(path.join(ROOT_DIRECTORY, name), path.join(buildDirectory, name), { recursive: true });
   }
   symlinkSync(path.join(ROOT_DIRECTORY, 'node_modules'), path.join(buildDirectory, 'node_modules'));
-  runExpo(['prebuild', '--no-install', buildDirectory], BUILD_ENVIRONMENT);
+  runExpo(['prebuild', '--no-install'], BUILD_ENVIRONMENT, buildDirectory);
 }
 
 /** Jest's global setup for test/native-build. It builds into a temporary directory, which is removed on exit. */
