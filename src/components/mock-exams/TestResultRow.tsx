@@ -30,7 +30,9 @@ export function TestResultRow({ exam, previousExam, section }: Props): ReactElem
           {t(`mockExams.tests.${getExamTest(section).name}`)}
         </Text>
         <NetChangeTag change={getNetChange(testResult, previousResult)} />
-        <Text variant="value">{formatNumber(getExamNet(testResult))}</Text>
+        <Text variant="value" style={styles.net}>
+          {formatNumber(getExamNet(testResult))}
+        </Text>
       </Row>
       <Row gap={2} aria-hidden>
         {ANSWER_OUTCOMES.filter((outcome) => getOutcomeCount(section, outcome) > 0).map((outcome) => (
@@ -53,5 +55,6 @@ export function TestResultRow({ exam, previousExam, section }: Props): ReactElem
 const styles = StyleSheet.create({
   row: { gap: 6, paddingVertical: SPACE.md },
   name: { flex: 1 },
+  net: { minWidth: 54, textAlign: 'right' },
   segment: { height: 8, borderRadius: RADII.pill },
 });

@@ -13,7 +13,6 @@ import { useTranslator } from '@/hooks/useTranslator';
 import { ZERO_COUNTS } from '@/lib/question-counts';
 import type { StudyTarget } from '@/lib/records';
 import { countLiveAnswer, selectActiveEntry, undoLiveAnswer } from '@/services/questions/live-counter';
-import { selectQuestionProgress } from '@/services/questions/question-progress';
 import { SPACE } from '@/theme/metrics';
 
 import { CounterProgress } from './CounterProgress';
@@ -27,7 +26,6 @@ export function CounterCard({ target, onChangeTarget }: Props): ReactElement {
   const playHaptic = useHaptics();
   const today = useToday();
   const activeEntry = useAccountState((state) => selectActiveEntry(state, target, today));
-  const progress = useAccountState((state) => selectQuestionProgress(state, today));
 
   function undoAnswer(): void {
     playHaptic('tap');
@@ -47,7 +45,7 @@ export function CounterCard({ target, onChangeTarget }: Props): ReactElement {
           onPress={undoAnswer}
         />
       </Row>
-      <CounterProgress progress={progress} />
+      <CounterProgress />
       <OutcomeButtons
         counts={activeEntry ?? ZERO_COUNTS}
         height={92}

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
@@ -19,7 +20,7 @@ export function TargetPill({ target, onPress }: Props): ReactElement {
   const { t } = useTranslator();
   const theme = useTheme();
   const styles = useStyles();
-  const { subject, label } = useTargetDetails(target);
+  const { subject, topic, label } = useTargetDetails(target);
 
   return (
     <Touchable aria-label={`${t('picker.label')}: ${label}`} onPress={() => onPress()} style={styles.button}>
@@ -27,9 +28,17 @@ export function TargetPill({ target, onPress }: Props): ReactElement {
         {subject && (
           <Icon name={toSubjectIcon(subject.iconName)} size={16} color={getSubjectColor(theme, subject.colorIndex)} />
         )}
-        <Text variant="control" numberOfLines={2} style={styles.label}>
-          {label}
-        </Text>
+        <View style={styles.names}>
+          <Text variant="control" numberOfLines={1}>
+            {subject?.name}
+            {topic && ' ·'}
+          </Text>
+          {topic && (
+            <Text variant="control" numberOfLines={1}>
+              {topic.name}
+            </Text>
+          )}
+        </View>
         <Icon name="chevron-down" size={15} color="textSubdued" />
       </Row>
     </Touchable>
@@ -47,5 +56,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surfaceInset,
   },
-  label: { flexShrink: 1 },
+  names: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.xs },
 }));

@@ -14,7 +14,14 @@ export function StatTile({ value, label, isOnHero }: Props): ReactElement {
   const styles = useStyles();
   return (
     <View accessible role="group" aria-label={`${label}: ${value}`} style={[styles.tile, isOnHero && styles.heroTile]}>
-      <Text variant="value" color={isOnHero ? 'onHero' : 'text'} isCentered>
+      {/* At most one line per word, so that a long number shrinks instead of breaking. */}
+      <Text
+        variant="value"
+        color={isOnHero ? 'onHero' : 'text'}
+        isCentered
+        numberOfLines={value.split(' ').length}
+        adjustsFontSizeToFit
+      >
         {value}
       </Text>
       <Text variant="caption" color={isOnHero ? 'onHero' : 'textSubdued'} isCentered maxFontSizeMultiplier={1.4}>

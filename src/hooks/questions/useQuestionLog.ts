@@ -10,6 +10,9 @@ import {
   selectLogTables,
 } from '@/services/questions/question-log';
 
+/** A shorter list can be near its start and its end at once, where unloading would cancel the next page. */
+const MIN_UNLOAD_ITEM_COUNT = 200;
+
 type QuestionLog = {
   items: LogItem[];
   subjects: Subject[];
@@ -38,7 +41,11 @@ export function useQuestionLog(): QuestionLog {
     subjects,
     subjectId,
     setSubjectId,
-    loadOlderDays: () => setDayCount(hasOlderDays ? dayCount + LOG_PAGE_DAY_COUNT : dayCount),
-    unloadOlderDays: () => setDayCount(LOG_PAGE_DAY_COUNT),
+    loadOlderDays: () => {
+      if (hasOlderDays) setDayCount(dayCount + LOG_PAGE_DAY_COUNT);
+    },
+    unloadOlderDays: () => {
+      if (items.length >= MIN_UNLOAD_ITEM_COUNT) setDayCount(LOG_PAGE_DAY_COUNT);
+    },
   };
 }
