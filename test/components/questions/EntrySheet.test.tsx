@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { selectRecords } from '@/services/storage/record-selectors';
 
+import { pressButton } from '../../support/press-button';
 import { buildRecord, TEST_SUBJECT } from '../../support/record-builders';
 import { renderApp } from '../../support/render-app';
 
@@ -16,10 +17,6 @@ async function openSheet(buttonText: string, questionEntries = [entry]) {
   return { listEntries: () => selectRecords(services.store.getState(), 'questionEntries') };
 }
 
-async function pressSave() {
-  await act(async () => fireEvent.press(screen.getByText('Save')));
-}
-
 test('adds an entry for a past date with the shortcuts', async () => {
   const { listEntries } = await openSheet('Add entry', []);
 
@@ -28,7 +25,7 @@ test('adds an entry for a past date with the shortcuts', async () => {
   fireEvent.changeText(screen.getByLabelText('Correct'), '21');
   fireEvent.press(screen.getByLabelText('Date: Today'));
   fireEvent(screen.getByTestId('date-time-picker'), 'confirm', new Date(2027, 0, 7));
-  await pressSave();
+  await pressButton('Save');
 
   expect(await screen.findByText('25 questions added')).toBeOnTheScreen();
   expect(listEntries()).toMatchObject([{ subjectId: TEST_SUBJECT.id, date: '2027-01-07', solved: 25, correct: 21 }]);
@@ -39,7 +36,7 @@ test('a double tap on Save adds one entry', async () => {
   fireEvent.press(screen.getByText('+10'));
 
   fireEvent.press(screen.getByText('Save'));
-  await pressSave();
+  await pressButton('Save');
 
   expect(listEntries()).toHaveLength(1);
 });
@@ -48,7 +45,7 @@ test('a blocked save keeps what was typed', async () => {
   const { listEntries } = await openSheet('15 correct · 5 wrong');
 
   fireEvent.changeText(screen.getByLabelText('Correct'), '22');
-  await pressSave();
+  await pressButton('Save');
 
   expect(await screen.findByText('Correct can’t be more than solved.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Correct')).toHaveDisplayValue('22');
@@ -59,7 +56,7 @@ test('an edit keeps the id and the session', async () => {
   const { listEntries } = await openSheet('15 correct · 5 wrong');
 
   fireEvent.changeText(screen.getByLabelText('Blank'), '2');
-  await pressSave();
+  await pressButton('Save');
 
   expect(await screen.findByText('15 correct · 3 wrong · 2 blank')).toBeOnTheScreen();
   expect(listEntries()).toMatchObject([{ id: entry.id, sessionId: entry.sessionId }]);
