@@ -2,6 +2,8 @@ import { selectAccountPhase } from './account/account-phase';
 import type { Services } from './create-services';
 import { startDateRollover } from './device/today';
 import { startChannelNaming } from './notifications/notification-channels';
+import { startPushRegistration } from './push/push-registration';
+import { startReminderScheduler } from './reminders/reminder-scheduler';
 import type { AccountState } from './storage/account-state';
 import { startSyncScheduler } from './sync/sync-scheduler';
 import { startTimerAlerts } from './timer/timer-alerts';
@@ -25,6 +27,8 @@ const BACKGROUND_TASKS: readonly BackgroundTask[] = [
   { start: startChannelNaming, isEnabled: () => true },
   { start: startTimerPolling, isEnabled: isStudent },
   { start: startTimerAlerts, isEnabled: isStudent },
+  { start: startReminderScheduler, isEnabled: isStudent },
+  { start: startPushRegistration, isEnabled: (state) => ['student', 'coach'].includes(selectAccountPhase(state)) },
   { start: startLiveTimerUpdates, isEnabled: () => true },
   { start: startWidgetPublishing, isEnabled: () => true },
 ];

@@ -2,6 +2,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { BellButton } from '@/components/inbox/BellButton';
+import { MessagesButton } from '@/components/messages/MessagesButton';
 import { Avatar } from '@/components/ui/Avatar';
 import { HeaderBar } from '@/components/ui/HeaderBar';
 import { Text } from '@/components/ui/Text';
@@ -30,6 +32,8 @@ export function TodayHeader(): ReactElement {
           {t('home.greeting', { name: getFirstName(displayName) })}
         </Text>
       </View>
+      <MessagesButton />
+      <BellButton />
     </HeaderBar>
   );
 }

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { GoalSheet } from '@/components/settings/GoalSheet';
+import { OpenTasksSection } from '@/components/tasks/OpenTasksSection';
 import { MascotMessage } from '@/components/ui/MascotMessage';
 import { ScreenScroll } from '@/components/ui/ScreenScroll';
 import { useTodayProgress } from '@/hooks/useTodayProgress';
@@ -8,6 +9,7 @@ import { useTranslator } from '@/hooks/useTranslator';
 
 import { FocusHero } from './FocusHero';
 import { ProgressCard } from './ProgressCard';
+import { ShortcutsCard } from './ShortcutsCard';
 
 export function TodayView(): ReactElement {
   const { t } = useTranslator();
@@ -25,6 +27,8 @@ export function TodayView(): ReactElement {
           action={{ label: t('home.noGoal.action'), onPress: () => setIsGoalSheetOpen(true) }}
         />
       )}
+      <OpenTasksSection />
+      <ShortcutsCard />
       {isGoalSheetOpen && <GoalSheet onClose={() => setIsGoalSheetOpen(false)} />}
     </ScreenScroll>
   );

@@ -49,6 +49,9 @@ export function RootNavigator(): ReactElement | null {
       </Stack.Protected>
       <Stack.Protected guard={phase === 'student' || phase === 'coach'}>
         <Stack.Screen name="settings" />
+        <Stack.Screen name="notifications" />
+        <Stack.Screen name="messages/index" />
+        <Stack.Screen name="messages/[linkId]" />
       </Stack.Protected>
       <Stack.Protected guard={isTokenExpired}>
         <Stack.Screen name="auth/renew" />

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 
 import { navigateToRoute } from '@/hooks/navigate-to-route';
 import { useServices } from '@/hooks/useServices';
+import { SYNC_QUERY_KEY } from '@/services/sync/sync-scheduler';
 
 /** A path within the app. The router would hand `//host` or `scheme:` to another app. */
 const APP_PATH = /^\/\w/;
@@ -11,12 +12,14 @@ const APP_PATH = /^\/\w/;
  * after the redirect to the first screen, which would otherwise replace the opened route.
  */
 export function useNotificationTaps(): void {
-  const { notifier } = useServices().adapters;
+  const { adapters, queryClient } = useServices();
   useEffect(
     () =>
-      notifier.subscribeToTaps((url) => {
+      adapters.notifier.subscribeToTaps((url) => {
         if (APP_PATH.test(url)) navigateToRoute(url);
+        // A push that is tapped in the foreground can precede the sync that pulls its task.
+        void queryClient.invalidateQueries({ queryKey: SYNC_QUERY_KEY });
       }),
-    [notifier],
+    [adapters, queryClient],
   );
 }

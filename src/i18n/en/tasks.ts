@@ -33,7 +33,7 @@ export const tasks = {
   },
   empty: {
     title: 'Plan your next step',
-    message: 'Add a task with a due date or a question target, and tick it off here.',
+    message: 'Homework, a review or a question target: write it down, then tick it off.',
   },
   allDone: { title: 'All done!', message: 'No task is waiting. Take a break, or plan the next one.' },
   moreCount: { one: '%{count} more task', other: '%{count} more tasks' },

@@ -16,6 +16,7 @@ export const messages: Translation<typeof english> = {
   composer: { label: 'Mesaj', placeholder: 'Mesaj yaz', send: 'Gönder', counter: '%{length} / %{max}' },
   status: { sending: 'Gönderiliyor', failed: 'Gönderilemedi', sent: 'Gönderildi', read: 'Okundu' },
   you: 'Ben',
+  resend: 'Tekrar gönder',
   olderFailed: 'Eski mesajlar yüklenemedi.',
   discard: { title: 'Mesaj silinsin mi?', message: 'Bu mesaj henüz gönderilmedi.' },
 };

@@ -33,7 +33,7 @@ export const tasks: Translation<typeof english> = {
   },
   empty: {
     title: 'Sıradaki adımını planla',
-    message: 'Son günü ya da soru hedefi olan bir görev ekle, bitince burada işaretle.',
+    message: 'Ödev, tekrar ya da soru hedefi: yaz, bitince işaretle.',
   },
   allDone: { title: 'Hepsi tamam!', message: 'Bekleyen görevin yok. Mola ver ya da yenisini planla.' },
   moreCount: '%{count} görev daha',

@@ -1,3 +1,5 @@
+import { v4 as createUuid } from 'uuid';
+
 import type { UnsentMessage } from '@/lib/messages/thread-items';
 import type { AccountStore } from '@/services/storage/account-store';
 import type { LocalValue } from '@/services/storage/local-value';
@@ -11,6 +13,17 @@ export const UNSENT_MESSAGES: LocalValue<readonly UnsentMessage[]> = { name: 'un
 export function saveDraft(store: AccountStore, linkId: string, text: string): void {
   const { [linkId]: _previousText, ...otherDrafts } = store.getValue(MESSAGE_DRAFTS);
   store.setValue(MESSAGE_DRAFTS, text === '' ? otherDrafts : { ...otherDrafts, [linkId]: text });
+}
+
+/** Moves the draft of `linkId` to the unsent messages. Returns null if it is blank, as after a second tap on Send. */
+export function queueDraft(store: AccountStore, linkId: string): UnsentMessage | null {
+  const body = store.getValue(MESSAGE_DRAFTS)[linkId]?.trim();
+  if (!body) return null;
+  const message = { id: createUuid(), linkId, body, hasFailed: false };
+  // The message first: if the process stops between the two writes, the text is still stored.
+  store.setValue(UNSENT_MESSAGES, [...store.getValue(UNSENT_MESSAGES), message]);
+  saveDraft(store, linkId, '');
+  return message;
 }
 
 export function setMessageFailure(store: AccountStore, messageId: string, hasFailed: boolean): void {

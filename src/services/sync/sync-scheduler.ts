@@ -6,13 +6,15 @@ import type { AnyRecord } from '@/services/storage/table';
 
 import { selectUnsyncedRows } from './upload-queue';
 
+export const SYNC_QUERY_KEY = ['sync'] as const;
+
 const SYNC_INTERVAL_MS = 30_000;
 const CHANGE_DEBOUNCE_MS = 1000;
 
 /** Syncs now, after a change, on foreground, on reconnect and on an interval. Returns a function that stops it. */
 export function startSyncScheduler({ sync, store, account, queryClient }: Services): () => void {
   const observer = new QueryObserver(queryClient, {
-    queryKey: ['sync'],
+    queryKey: SYNC_QUERY_KEY,
     queryFn: async () => {
       if (!account.status.getState().isTokenExpired) await sync.syncNow();
       return null;

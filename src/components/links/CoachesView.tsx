@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+
+import { Banner } from '@/components/ui/Banner';
+import { QueryStatus } from '@/components/ui/QueryStatus';
+import { ScreenScroll } from '@/components/ui/ScreenScroll';
+import { useInviteCode } from '@/hooks/links/useInviteCode';
+import { useLinks } from '@/hooks/links/useLinks';
+import { useTranslator } from '@/hooks/useTranslator';
+import { LIVE_POLL_INTERVAL_MS } from '@/services/links/link-queries';
+
+import { CoachAccessSection } from './CoachAccessSection';
+import { InviteHero } from './InviteHero';
+import { LinkedCoachesSection } from './LinkedCoachesSection';
+
+/** The server enforces this limit; the screen only explains it. */
+const MAX_COACH_COUNT = 3;
+
+export function CoachesView(): ReactElement {
+  const { t } = useTranslator();
+  const { data: links, error: linksError } = useLinks(LIVE_POLL_INTERVAL_MS);
+  const {
+    query: { data: inviteCode, error: inviteError },
+    isCreating,
+    createCode,
+  } = useInviteCode();
+  const data = links && inviteCode !== undefined ? { links, inviteCode } : undefined;
+
+  return (
+    <ScreenScroll isRefreshable>
+      <QueryStatus query={{ data, error: linksError ?? inviteError }} skeletonCardHeights={[190]} />
+      {data && (
+        <>
+          <LinkedCoachesSection links={data.links} />
+          {data.links.length < MAX_COACH_COUNT ? (
+            <InviteHero inviteCode={data.inviteCode} isCreating={isCreating} onCreate={createCode} />
+          ) : (
+            <Banner icon="people" color="primary" message={t('links.limitReached', { count: MAX_COACH_COUNT })} />
+          )}
+        </>
+      )}
+      <CoachAccessSection />
+    </ScreenScroll>
+  );
+}

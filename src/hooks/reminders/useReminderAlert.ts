@@ -1,0 +1,48 @@
+import { useEffect, useEffectEvent } from 'react';
+
+import { useNotificationPermission } from '@/hooks/notifications/useNotificationPermission';
+import { useStartFocus } from '@/hooks/timer/useStartFocus';
+import { useOverlays } from '@/hooks/useOverlays';
+import { useServices } from '@/hooks/useServices';
+import { useTranslator } from '@/hooks/useTranslator';
+import type { InboxNotification } from '@/lib/records';
+import { markNotificationsRead } from '@/services/inbox/inbox-actions';
+import { selectProfile } from '@/services/storage/record-selectors';
+import { selectActivePhase } from '@/services/timer/timer-selectors';
+
+import { useDueReminder } from './useDueReminder';
+
+/** Shows the due reminder as a dialog when the system may not show it. Call it once. */
+export function useReminderAlert(): void {
+  const services = useServices();
+  const { t } = useTranslator();
+  const { showDialog } = useOverlays();
+  const startFocus = useStartFocus();
+  const dueReminder = useDueReminder();
+  const { permission = 'granted' } = useNotificationPermission();
+
+  const showAlert = useEffectEvent((reminder: InboxNotification) => {
+    const state = services.store.getState();
+    // Choosing a time that has already passed today must not raise the alert at once.
+    const wasSetAfterDueTime = (selectProfile(state)?.updatedAt ?? '') > reminder.createdAt;
+    if (wasSetAfterDueTime || selectActivePhase(state) !== null) return;
+
+    const markRead = (): void => markNotificationsRead(services, [reminder]);
+    function acceptReminder(): void {
+      markRead();
+      startFocus();
+    }
+    showDialog({
+      title: t('inbox.reminder.title'),
+      message: t('inbox.reminder.body'),
+      mascotPose: 'focus',
+      actions: [{ label: t('home.hero.startFocus'), onPress: acceptReminder }],
+      cancelLabel: t('inbox.reminder.dismiss'),
+      onCancel: markRead,
+    });
+  });
+
+  useEffect(() => {
+    if (dueReminder && permission !== 'granted') showAlert(dueReminder);
+  }, [dueReminder, permission]);
+}
