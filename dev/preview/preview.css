@@ -14,6 +14,11 @@ body > div[style*='safe-area-inset-top'] {
   outline: none;
 }
 
+/* On phones a multi-line field grows with its text. */
+#root textarea {
+  field-sizing: content;
+}
+
 #root * {
   scrollbar-width: none;
 }

@@ -32,7 +32,12 @@ export function CoachesView(): ReactElement {
         <>
           <LinkedCoachesSection links={data.links} />
           {data.links.length < MAX_COACH_COUNT ? (
-            <InviteHero inviteCode={data.inviteCode} isCreating={isCreating} onCreate={createCode} />
+            <InviteHero
+              inviteCode={data.inviteCode}
+              hasCoach={data.links.length > 0}
+              isCreating={isCreating}
+              onCreate={createCode}
+            />
           ) : (
             <Banner icon="people" color="primary" message={t('links.limitReached', { count: MAX_COACH_COUNT })} />
           )}

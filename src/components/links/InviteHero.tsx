@@ -13,10 +13,10 @@ import { SPACE } from '@/theme/metrics';
 
 import { InviteCodeCard } from './InviteCodeCard';
 
-type Props = { inviteCode: InviteCode | null; isCreating: boolean; onCreate: () => void };
+type Props = { inviteCode: InviteCode | null; hasCoach: boolean; isCreating: boolean; onCreate: () => void };
 
 /** Shows the live code, or invites the student to create one. */
-export function InviteHero({ inviteCode, isCreating, onCreate }: Props): ReactElement {
+export function InviteHero({ inviteCode, hasCoach, isCreating, onCreate }: Props): ReactElement {
   const { t } = useTranslator();
   const { isDark } = useTheme();
 
@@ -42,7 +42,7 @@ export function InviteHero({ inviteCode, isCreating, onCreate }: Props): ReactEl
       <Row>
         <View style={styles.texts}>
           <Text variant="heading" role="heading" color="onHero">
-            {t('links.invite.title')}
+            {t(hasCoach ? 'links.invite.additionalTitle' : 'links.invite.title')}
           </Text>
           <Text variant="caption" color="onHero">
             {t('links.invite.message')}

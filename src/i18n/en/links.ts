@@ -7,6 +7,7 @@ export const links = {
   limitReached: 'You have %{count} coaches, the most allowed. Remove one to add another.',
   invite: {
     title: 'Study with a coach',
+    additionalTitle: 'Add another coach',
     message: 'Create a code and give it to your coach. It works once, for 24 hours.',
     create: 'Create invite code',
     codeTitle: 'Your invite code',

@@ -10,6 +10,7 @@ export const links: Translation<typeof english> = {
   limitReached: 'En fazla %{count} koçun olabilir. Yenisini eklemek için birini kaldır.',
   invite: {
     title: 'Koçunla birlikte çalış',
+    additionalTitle: 'Başka bir koç ekle',
     message: 'Bir kod oluşturup koçuna ver. Kod 24 saat geçerli ve tek kullanımlık.',
     create: 'Davet kodu oluştur',
     codeTitle: 'Davet kodun',
