@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import type { BarSegment } from '@/components/ui/charts/StackedBar';
-import { StackedBarChart, type ChartBar } from '@/components/ui/charts/StackedBarChart';
+import { DailyBarChart, type ChartBar } from '@/components/ui/charts/DailyBarChart';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -84,7 +84,7 @@ export function WeekChartCard({ stats, metric, weekStart, today, subjects, onPre
           {changePercent !== null && <WeekChangeTag changePercent={changePercent} />}
         </View>
       </View>
-      <StackedBarChart bars={bars} onPressBar={onPressDay} />
+      <DailyBarChart bars={bars} onPressBar={onPressDay} />
       <View style={styles.line}>
         {latestTarget > 0 && (
           <Row gap={SPACE.xs}>

@@ -9,12 +9,12 @@ import type { TopicProgress } from '@/lib/subjects/topic-progress';
 import { Row } from '@/components/ui/Row';
 import { SIZES, SPACE } from '@/theme/metrics';
 
-import { TopicRow } from './TopicRow';
+import { TopicStatusRow } from './TopicStatusRow';
 import { TopicStatusIcon } from './TopicStatusIcon';
 
 type Props = { progress: TopicProgress; onPress: () => void };
 
-/** A `TopicRow` whose status icon marks the topic done in one tap. */
+/** A `TopicStatusRow` whose status icon marks the topic done in one tap. */
 export function CheckableTopicRow({ progress, onPress }: Props): ReactElement {
   const { records } = useServices();
   const { t } = useTranslator();
@@ -39,7 +39,7 @@ export function CheckableTopicRow({ progress, onPress }: Props): ReactElement {
         <TopicStatusIcon status={status} />
       </Touchable>
       <View style={styles.content}>
-        <TopicRow progress={progress} onPress={onPress} />
+        <TopicStatusRow progress={progress} onPress={onPress} />
       </View>
     </Row>
   );

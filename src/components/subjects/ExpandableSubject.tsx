@@ -7,7 +7,7 @@ import { filterTopics, type SubjectProgress, type TopicFilter } from '@/lib/subj
 import { SPACE } from '@/theme/metrics';
 
 import { SubjectRow } from './SubjectRow';
-import { TopicRow } from './TopicRow';
+import { TopicStatusRow } from './TopicStatusRow';
 import { TopicStatusIcon } from './TopicStatusIcon';
 
 type Props = { progress: SubjectProgress; filter: TopicFilter };
@@ -27,7 +27,7 @@ export function ExpandableSubject({ progress, filter }: Props): ReactElement {
       {isExpanded && (
         <View style={styles.topics}>
           {filterTopics(progress.topics, filter).map((topicProgress) => (
-            <TopicRow
+            <TopicStatusRow
               key={topicProgress.topic.id}
               progress={topicProgress}
               leading={<TopicStatusIcon status={topicProgress.status} />}

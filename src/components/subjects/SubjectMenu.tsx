@@ -37,7 +37,10 @@ export function SubjectMenu({ subject }: Props): ReactElement {
             itemCount={subjects.length}
             onEdit={() => setOpenSheet('form')}
             onMove={(targetIndex) => moveSubject(services, subject.id, targetIndex)}
-            onDelete={() => confirmDelete('subjects', subject, goBack)}
+            onDelete={() => {
+              setOpenSheet(null);
+              confirmDelete('subjects', subject, goBack);
+            }}
           />
         </Sheet>
       )}

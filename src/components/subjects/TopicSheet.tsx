@@ -70,7 +70,10 @@ export function TopicSheet({ progress, index, topicCount, onClose }: Props): Rea
         itemCount={topicCount}
         onEdit={() => setOpenForm('rename')}
         onMove={(targetIndex) => moveTopic(services, topic, targetIndex)}
-        onDelete={() => confirmDelete('topics', topic, onClose)}
+        onDelete={() => {
+          onClose();
+          confirmDelete('topics', topic);
+        }}
       />
     </Sheet>
   );

@@ -3,7 +3,7 @@ import { useOverlays } from '@/hooks/useOverlays';
 import { useTranslator } from '@/hooks/useTranslator';
 import type { Subject, Topic } from '@/lib/records';
 
-type ConfirmDelete = (collection: 'subjects' | 'topics', item: Subject | Topic, onDeleted: () => void) => void;
+type ConfirmDelete = (collection: 'subjects' | 'topics', item: Subject | Topic, onDeleted?: () => void) => void;
 
 /** Returns a function that says what a deletion keeps, then deletes the subject or topic if the student agrees. */
 export function useConfirmDelete(): ConfirmDelete {
@@ -14,7 +14,7 @@ export function useConfirmDelete(): ConfirmDelete {
   return (collection, { id, name }, onDeleted) => {
     function deleteItem(): void {
       deleteWithUndo(collection, id, t(`subjects.deletion.${collection}.done`));
-      onDeleted();
+      onDeleted?.();
     }
 
     showDialog({

@@ -29,7 +29,7 @@ export type ChartBar = {
 
 type Props = { bars: readonly ChartBar[]; onPressBar: (key: string) => void };
 
-export function StackedBarChart({ bars, onPressBar }: Props): ReactElement {
+export function DailyBarChart({ bars, onPressBar }: Props): ReactElement {
   const { formatNumber } = useTranslator();
   const { colors } = useTheme();
   const styles = useStyles();

@@ -22,7 +22,7 @@ function openStarterList(): void {
   router.navigate('/student/starter-list');
 }
 
-export function SubjectsView(): ReactElement {
+export function SubjectListView(): ReactElement {
   const services = useServices();
   const { t } = useTranslator();
   const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>();

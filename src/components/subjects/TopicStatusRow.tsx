@@ -9,7 +9,7 @@ import { AccuracyTag } from './AccuracyTag';
 
 type Props = { progress: TopicProgress; leading?: ReactNode; onPress?: () => void };
 
-export function TopicRow({ progress: { topic, status, totals }, leading, onPress }: Props): ReactElement {
+export function TopicStatusRow({ progress: { topic, status, totals }, leading, onPress }: Props): ReactElement {
   const { t } = useTranslator();
   const questionsText = totals.solved > 0 && t('common.units.questions', { count: totals.solved });
 
