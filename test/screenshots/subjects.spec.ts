@@ -59,7 +59,7 @@ test('subject detail', async ({ t, variant, createAccount, openDevice, captureSc
     subjects: [subject],
     topics: samples.map(({ topic }) => topic),
     questionEntries: samples.map(({ entry }) => entry),
-    focusSessions: [buildRecord('focusSessions', { workSeconds: 28_500, source: 'manual' })],
+    focusSessions: [buildRecord('focusSessions', { localDate: '2027-01-07', workSeconds: 28_500, source: 'manual' })],
   };
   const page = await openDevice(await createAccount({ records }), `/student/subject/${subject.id}`);
   await expect(page.getByRole('checkbox')).toHaveCount(6);
