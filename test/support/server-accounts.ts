@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { createApiClient, type ApiClient } from '@/services/api/api-client';
 import { requestSignInCode, syncRecords, verifySignInCode } from '@/services/api/generated/sdk.gen';
 import type { RecordChanges, VerifySignInCodeResponse } from '@/services/api/generated/types.gen';
+import { NetworkGate } from '@/services/api/network-gate';
 import { createServices } from '@/services/create-services';
 import { COLLECTION_NAMES } from '@/services/storage/collections';
 
@@ -17,7 +18,12 @@ const MAX_BATCH_SIZE = 500;
 export type TestAccount = VerifySignInCodeResponse & { client: ApiClient };
 
 function createClient({ apiUrl }: TestServer, token: string | null): ApiClient {
-  const client = createApiClient({ apiUrl, getToken: async () => token, onAuthenticatedRequestError: () => undefined });
+  const client = createApiClient({
+    networkGate: new NetworkGate(),
+    apiUrl,
+    getToken: async () => token,
+    onAuthenticatedRequestError: () => undefined,
+  });
   // A test can idle past the server's keep-alive timeout, and a request on a closing socket fails.
   client.setConfig({ headers: { Connection: 'close' } });
   return client;
