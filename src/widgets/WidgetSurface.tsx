@@ -19,7 +19,7 @@ type Props = {
 export function WidgetSurface({ snapshot, layout, label, style, children }: Props): ReactElement {
   return (
     <FlexWidget
-      clickAction="OPEN_URI"
+      clickAction={snapshot.links.home === null ? 'OPEN_APP' : 'OPEN_URI'}
       clickActionData={{ uri: snapshot.links.home }}
       accessibilityLabel={label}
       style={{

@@ -59,7 +59,8 @@ export type WidgetLabels = {
 };
 
 export type WidgetLinks = {
-  home: string;
+  /** Null without a student account: a tap then only opens the app. */
+  home: string | null;
   focus: string;
   counter: string;
 };

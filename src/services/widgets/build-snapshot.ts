@@ -100,7 +100,7 @@ export function buildWidgetSnapshot(source: WidgetSource, lastEventSequence = 0)
     standByPalette: getWidgetPalette(THEMES.neon),
     labels: buildLabels(t),
     links: {
-      home: selectAccountPhase(state) === 'student' ? WIDGET_LINKS.today : WIDGET_LINKS.start,
+      home: selectAccountPhase(state) === 'student' ? WIDGET_LINKS.today : null,
       focus: WIDGET_LINKS.startFocus,
       counter: WIDGET_LINKS.counter,
     },

@@ -167,5 +167,5 @@ test.each([
 test('asks for a sign-in while signed out', async () => {
   const snapshot = buildWidgetSnapshot(getWidgetSource(await launchServices()));
 
-  expect(snapshot).toMatchObject({ message: { title: 'Sign in to Tane' }, entries: [], links: { home: 'tane:///' } });
+  expect(snapshot).toMatchObject({ message: { title: 'Sign in to Tane' }, entries: [], links: { home: null } });
 });
