@@ -40,7 +40,7 @@ export function formatMetric({ value, caption }: WidgetMetric): string {
   return `${value} ${caption}`;
 }
 
-export function formatMetricLabel({ labelTemplate, value }: WidgetMetric): string {
+function formatMetricLabel({ labelTemplate, value }: WidgetMetric): string {
   return fillCount(labelTemplate, value);
 }
 
