@@ -45,7 +45,8 @@ export function RootNavigator(): ReactElement | null {
         <Stack.Screen name="auth/setup" options={{ animation: 'fade' }} />
       </Stack.Protected>
       <Stack.Protected guard={phase === 'student'}>
-        <Stack.Screen name="student" options={{ animation: 'fade' }} />
+        {/* A link opened over Settings would otherwise push a second copy, with a second timer sheet and chime. */}
+        <Stack.Screen name="student" dangerouslySingular options={{ animation: 'fade' }} />
       </Stack.Protected>
       <Stack.Protected guard={phase === 'student' || phase === 'coach'}>
         <Stack.Screen name="settings" />

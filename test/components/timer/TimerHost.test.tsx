@@ -4,6 +4,7 @@ import { createAudioPlayer } from 'expo-audio';
 import { router } from 'expo-router';
 
 import { KeepAwake } from '@/components/timer/KeepAwake';
+import { TimerHost } from '@/components/timer/TimerHost';
 import { FEEDBACK_SETTINGS } from '@/services/device/feedback-settings';
 import { countLiveAnswer } from '@/services/questions/live-counter';
 import { dispatchTimerCommand } from '@/services/timer/timer-actions';
@@ -105,6 +106,16 @@ test('a notification tap in desk mode returns to the existing tabs', async () =>
 
   expect(getPathname()).toBe('/student/focus');
   expect(router.canDismiss()).toBe(false);
+});
+
+test('a link opened over Settings mounts no second host', async () => {
+  const { getPathname } = await renderApp('/student/today', { services: await startTestBlock() });
+  await pressButton('Profile and settings');
+
+  act(() => router.navigate('/student/focus?action=start'));
+
+  expect(getPathname()).toBe('/student/focus');
+  expect(screen.UNSAFE_queryAllByType(TimerHost).length).toBe(1);
 });
 
 test('the tap that launches the app opens the Focus tab with the sheet', async () => {
