@@ -48,6 +48,9 @@ export function RootNavigator(): ReactElement | null {
         {/* A link opened over Settings would otherwise push a second copy, with a second timer sheet and chime. */}
         <Stack.Screen name="student" dangerouslySingular options={{ animation: 'fade' }} />
       </Stack.Protected>
+      <Stack.Protected guard={phase === 'coach'}>
+        <Stack.Screen name="coach" options={{ animation: 'fade' }} />
+      </Stack.Protected>
       <Stack.Protected guard={phase === 'student' || phase === 'coach'}>
         <Stack.Screen name="settings" />
         <Stack.Screen name="notifications" />

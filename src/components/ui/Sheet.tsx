@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Pressable, StyleSheet } from 'react-native';
+import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -32,6 +32,8 @@ type Props = {
   hasUnsavedChanges?: boolean;
   /** For content whose height changes while typing, such as search results. */
   isFullHeight?: boolean;
+  /** For a full-height sheet whose `children` hold a virtualized list, which must not be nested in a scroll view. */
+  hasOwnScrollView?: boolean;
   children: ReactNode;
 };
 
@@ -39,7 +41,15 @@ type Props = {
  * A bottom sheet that is open while mounted. Its children render in a portal at the root, one frame after
  * the parent, so the state of a text input belongs in a child (as with `FormTextField`), not in the parent.
  */
-export function Sheet({ title, header, onClose, hasUnsavedChanges, isFullHeight, children }: Props): ReactElement {
+export function Sheet({
+  title,
+  header,
+  onClose,
+  hasUnsavedChanges,
+  isFullHeight,
+  hasOwnScrollView,
+  children,
+}: Props): ReactElement {
   const { t } = useTranslator();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -61,6 +71,25 @@ export function Sheet({ title, header, onClose, hasUnsavedChanges, isFullHeight,
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
     return () => subscription.remove();
   }, []);
+
+  const contentStyle = {
+    gap: SPACE.md,
+    paddingHorizontal: paddingHorizontal + SPACE.xs,
+    paddingBottom: insets.bottom + SPACE.lg,
+  };
+  const content = (
+    <>
+      {header ?? (
+        <Row>
+          <Text variant="heading" role="heading" style={styles.title}>
+            {title}
+          </Text>
+          <IconButton icon="close" variant="inset" label={t('common.close')} onPress={requestClose} />
+        </Row>
+      )}
+      <InsideSheetContext value>{children}</InsideSheetContext>
+    </>
+  );
 
   return (
     <Portal>
@@ -88,24 +117,13 @@ export function Sheet({ title, header, onClose, hasUnsavedChanges, isFullHeight,
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
         >
-          <BottomSheetScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{
-              gap: SPACE.md,
-              paddingHorizontal: paddingHorizontal + SPACE.xs,
-              paddingBottom: insets.bottom + SPACE.lg,
-            }}
-          >
-            {header ?? (
-              <Row>
-                <Text variant="heading" role="heading" style={styles.title}>
-                  {title}
-                </Text>
-                <IconButton icon="close" variant="inset" label={t('common.close')} onPress={requestClose} />
-              </Row>
-            )}
-            <InsideSheetContext value>{children}</InsideSheetContext>
-          </BottomSheetScrollView>
+          {hasOwnScrollView ? (
+            <View style={[styles.fixedContent, contentStyle]}>{content}</View>
+          ) : (
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={contentStyle}>
+              {content}
+            </BottomSheetScrollView>
+          )}
         </BottomSheet>
       </Animated.View>
     </Portal>
@@ -114,5 +132,6 @@ export function Sheet({ title, header, onClose, hasUnsavedChanges, isFullHeight,
 
 const useStyles = createStylesHook(({ colors }) => ({
   overlay: { ...StyleSheet.absoluteFill, backgroundColor: applyOpacity(colors.scrim, 0.62) },
+  fixedContent: { flex: 1 },
   title: { flex: 1 },
 }));

@@ -1,0 +1,76 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { TaskFormFields } from '@/components/tasks/TaskFormFields';
+import { Button } from '@/components/ui/Button';
+import { FieldError } from '@/components/ui/FieldError';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { useAssignmentForm } from '@/hooks/coach/useAssignmentForm';
+import { useTranslator } from '@/hooks/useTranslator';
+import { getErrorMessageKey } from '@/services/api/error-messages';
+import { SPACE } from '@/theme/metrics';
+
+import { RecipientField } from './RecipientField';
+import { RecipientSheet } from './RecipientSheet';
+
+type Props = {
+  /** Without it, the sheet starts with the choice of students. */
+  initialStudentId?: string;
+  onClose: () => void;
+};
+
+export function AssignTaskSheet({ initialStudentId, onClose }: Props): ReactElement {
+  const { t } = useTranslator();
+  const { form, recipients, selectRecipients, catalogOwner, catalog, isPending, error, submitAssignment } =
+    useAssignmentForm(initialStudentId);
+  const [isPickerOpen, setIsPickerOpen] = useState(initialStudentId === undefined);
+  const [assignedCount, setAssignedCount] = useState(0);
+  const { isDirty, isSubmitted } = form.formState;
+
+  if (isPickerOpen) {
+    const closePicker = (): void => setIsPickerOpen(false);
+    const hasInput = isDirty || recipients.length > 0;
+    return (
+      <RecipientSheet
+        selectedIds={recipients.map(({ id }) => id)}
+        onChange={selectRecipients}
+        onClose={hasInput ? closePicker : onClose}
+      />
+    );
+  }
+
+  return (
+    // The key opens each further task at the top of a new sheet.
+    <Sheet key={assignedCount} title={t('coach.assign.title')} hasUnsavedChanges={isDirty} onClose={onClose}>
+      <RecipientField recipients={recipients} isSubmitted={isSubmitted} onPress={() => setIsPickerOpen(true)} />
+      <TaskFormFields control={form.control} readOnlyCatalog={catalog} />
+      {error && <FieldError message={t(getErrorMessageKey(error, { not_found: 'coach.assign.unlinked' }))} />}
+      <View style={styles.actions}>
+        <Button
+          label={t('coach.assign.submit')}
+          icon="paper-plane"
+          isLoading={isPending}
+          onPress={() => submitAssignment(onClose)}
+        />
+        <Button
+          label={t('coach.assign.submitAndContinue')}
+          icon="add"
+          variant="secondary"
+          isCompact
+          isDisabled={isPending}
+          onPress={() => submitAssignment(() => setAssignedCount(assignedCount + 1))}
+        />
+      </View>
+      {catalogOwner && recipients.some(({ id }) => id !== catalogOwner.id) && (
+        <Text variant="caption" color="textSubdued" isCentered>
+          {t('coach.assign.catalogHint', { name: catalogOwner.displayName })}
+        </Text>
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { gap: SPACE.sm },
+});

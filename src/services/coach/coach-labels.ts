@@ -1,0 +1,15 @@
+import type { Translator } from '@/i18n/translator';
+import type { AttentionReason } from '@/lib/coach/attention';
+
+export function formatAttentionReason({ t, formatPercent }: Translator, reason: AttentionReason): string {
+  switch (reason.kind) {
+    case 'noSessions':
+      return t('coach.attention.noSessions');
+    case 'inactive':
+      return t('coach.attention.inactive', { count: reason.dayCount });
+    case 'minutesDrop':
+      return t('coach.attention.minutesDrop', { percent: formatPercent(reason.percent) });
+    case 'overdueTasks':
+      return t('coach.attention.overdueTasks', { count: reason.taskCount });
+  }
+}
