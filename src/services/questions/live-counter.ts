@@ -23,16 +23,18 @@ const LIVE_COUNTER = defineCounter('liveCounter');
 
 type Tap = Answer & { target: StudyTarget; tappedAtMs: number };
 
-/** Maps a topic id, or the subject id of a task without a topic, to the newest task's `createdAt`. */
+/** Returns the newest task's `createdAt` by topic id, else subject id, else null for a target on all subjects. */
 const indexNewestTaskTimes = memoizeByIdentity((tasks: readonly Task[]) => {
-  const sortedTasks = [...tasks].sort((left, right) => (left.createdAt < right.createdAt ? -1 : 1));
+  const sortedTasks = tasks
+    .filter((task) => task.subjectId !== null || task.targetQuestionCount !== null)
+    .sort((left, right) => (left.createdAt < right.createdAt ? -1 : 1));
   return new Map(sortedTasks.map((task) => [task.topicId ?? task.subjectId, task.createdAt]));
 });
 
 /** A task's progress counts only the entries created after it, so later taps need a new entry. */
 function hasNewerTask(state: AccountState, { subjectId, topicId, createdAt }: QuestionEntry): boolean {
   const newestTaskTimes = indexNewestTaskTimes(selectRecords(state, 'tasks'));
-  return [subjectId, topicId].some((id) => id !== null && (newestTaskTimes.get(id) ?? '') > createdAt);
+  return [topicId, subjectId, null].some((id) => (newestTaskTimes.get(id) ?? '') > createdAt);
 }
 
 /** Returns the entry that holds the live counter's taps for `target` on `date`, if any. */

@@ -1,8 +1,8 @@
-import type { LocalDate } from '@/lib/local-date';
 import { memoizeByIdentity } from '@/lib/memoize';
 import { listDayItems, type LogItem, type LogRecord } from '@/lib/questions/log-items';
 import type { Subject } from '@/lib/records';
 import type { AccountState } from '@/services/storage/account-state';
+import { findNewestDates, type DateIndex } from '@/services/storage/date-index';
 import { selectSubjects } from '@/services/storage/record-selectors';
 import type { Partition } from '@/services/storage/table';
 
@@ -13,15 +13,16 @@ type LogTables = Pick<AccountState['tables'], 'questionEntries' | 'mockExams'>;
 /** A null `subjectId` selects every entry and the mock exams, which have no subject. */
 type LogQuery = { subjectId: string | null; dayCount: number };
 
-type DateIndex = { lastDate: LocalDate; recordsByDate: Map<LocalDate, LogRecord[]> };
-
 /** Indexes a partition's live records by date, once for each `subjectId` of a query. */
 const indexPartition = memoizeByIdentity((partition: Partition<LogRecord>) => {
-  const indexesBySubjectId = new Map<string | null, DateIndex>();
+  const indexesBySubjectId = new Map<string | null, DateIndex<LogRecord>>();
   for (const { record } of Object.values(partition)) {
     if (record.deletedAt !== null) continue;
     for (const subjectId of 'subjectId' in record ? [null, record.subjectId] : [null]) {
-      const index: DateIndex = indexesBySubjectId.get(subjectId) ?? { lastDate: '', recordsByDate: new Map() };
+      const index: DateIndex<LogRecord> = indexesBySubjectId.get(subjectId) ?? {
+        lastDate: '',
+        recordsByDate: new Map(),
+      };
       index.recordsByDate.set(record.date, [...(index.recordsByDate.get(record.date) ?? []), record]);
       if (record.date > index.lastDate) index.lastDate = record.date;
       indexesBySubjectId.set(subjectId, index);
@@ -29,19 +30,6 @@ const indexPartition = memoizeByIdentity((partition: Partition<LogRecord>) => {
   }
   return indexesBySubjectId;
 });
-
-/** Returns the newest `dateCount` dates and the indexes that can hold them, without reading older indexes. */
-function findNewestDates(indexes: DateIndex[], dateCount: number): { dates: LocalDate[]; readIndexes: DateIndex[] } {
-  let dates: LocalDate[] = [];
-  const readIndexes: DateIndex[] = [];
-  for (const index of indexes) {
-    const oldestDate = dates[dateCount - 1];
-    if (oldestDate !== undefined && index.lastDate < oldestDate) continue;
-    dates = [...new Set([...dates, ...index.recordsByDate.keys()])].sort().reverse().slice(0, dateCount);
-    readIndexes.push(index);
-  }
-  return { dates, readIndexes };
-}
 
 export function selectLogTables({ tables }: AccountState): LogTables {
   return { questionEntries: tables.questionEntries, mockExams: tables.mockExams };

@@ -105,6 +105,7 @@ describe('countLiveAnswer', () => {
     ['its topic', [1, 2], { subjectId, topicId }],
     ['its subject', [1, 2], { subjectId, topicId: null }],
     ['another topic', [3], { subjectId, topicId: otherTopicId }],
+    ['40 questions in any subject', [1, 2], { subjectId: null, topicId: null, targetQuestionCount: 40 }],
     ['no subject', [3], { subjectId: null, topicId: null }],
   ])('a new task for %s gives entries of %j questions', (_name, expectedSolvedCounts, taskTarget) => {
     countAnswers(['correct']);
