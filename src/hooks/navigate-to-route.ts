@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
 
-/** Opens `url` from any screen. On a pushed screen, `router.navigate` would push a second copy of the student's tabs. */
+const STUDENT_TAB_PATH = /^\/student\/(today|questions|focus|subjects|stats)$/;
+
+/** Opens `url` from any screen. For a tab, `router.navigate` on a pushed screen would push a second copy of the tabs. */
 export function navigateToRoute(url: string): void {
-  if (url.startsWith('/student/') && router.canDismiss()) router.dismissTo(url);
+  if (STUDENT_TAB_PATH.test(url) && router.canDismiss()) router.dismissTo(url);
   else router.navigate(url);
 }

@@ -64,8 +64,7 @@ export function StudySection(): ReactElement {
           color="questions"
           title={t('settings.coaches.title')}
           value={t('settings.coaches.summary')}
-          // `push` would mount a second student layout, and with it a second `TimerHost`.
-          onPress={() => router.dismissTo('/student/coaches')}
+          onPress={() => router.navigate('/student/coaches')}
         />
       </ListCard>
     </>

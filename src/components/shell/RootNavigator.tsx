@@ -5,16 +5,23 @@ import { useStore } from 'zustand';
 import { useAccountState } from '@/hooks/useAccountState';
 import { useServices } from '@/hooks/useServices';
 import { useStartup } from '@/hooks/useStartup';
+import { useTheme } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
 import { selectAccountPhase } from '@/services/account/account-phase';
 
 import { MessageScreen } from './MessageScreen';
-import { ThemedStack } from './ThemedStack';
+import { NotificationTapRouter } from './NotificationTapRouter';
+import { ROUTE_GROUPS } from './route-names';
+import { StudentAlerts } from './StudentAlerts';
 
-/** When a guard turns false its screens close and `index` redirects to the new phase's first screen. */
+/**
+ * One stack holds every route, so that Back always returns to the previous screen. When a guard turns false
+ * its screens close and `index` redirects to the new phase's first screen.
+ */
 export function RootNavigator(): ReactElement | null {
   const { account } = useServices();
   const { t } = useTranslator();
+  const { colors } = useTheme();
   const startupStatus = useStartup();
   const phase = useAccountState(selectAccountPhase);
   const isTokenExpired = useStore(account.status, (status) => status.isTokenExpired);
@@ -32,34 +39,23 @@ export function RootNavigator(): ReactElement | null {
   }
 
   return (
-    <ThemedStack>
-      <Stack.Screen name="index" />
-      <Stack.Protected guard={phase === 'signedOut'}>
-        <Stack.Screen name="auth/welcome" options={{ animation: 'fade' }} />
-        <Stack.Screen name="auth/code" />
-      </Stack.Protected>
-      <Stack.Protected guard={phase === 'firstSync'}>
-        <Stack.Screen name="auth/first-sync" options={{ animation: 'fade' }} />
-      </Stack.Protected>
-      <Stack.Protected guard={phase === 'setup'}>
-        <Stack.Screen name="auth/setup" options={{ animation: 'fade' }} />
-      </Stack.Protected>
-      <Stack.Protected guard={phase === 'student'}>
-        {/* A link opened over Settings would otherwise push a second copy, with a second timer sheet and chime. */}
-        <Stack.Screen name="student" dangerouslySingular options={{ animation: 'fade' }} />
-      </Stack.Protected>
-      <Stack.Protected guard={phase === 'coach'}>
-        <Stack.Screen name="coach" options={{ animation: 'fade' }} />
-      </Stack.Protected>
-      <Stack.Protected guard={phase === 'student' || phase === 'coach'}>
-        <Stack.Screen name="settings" />
-        <Stack.Screen name="notifications" />
-        <Stack.Screen name="messages/index" />
-        <Stack.Screen name="messages/[linkId]" />
-      </Stack.Protected>
-      <Stack.Protected guard={isTokenExpired}>
-        <Stack.Screen name="auth/renew" />
-      </Stack.Protected>
-    </ThemedStack>
+    <>
+      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}>
+        <Stack.Screen name="index" />
+        {ROUTE_GROUPS.map(({ phases, firstRouteName, routeNames }) => (
+          <Stack.Protected key={phases.join()} guard={phases.includes(phase)}>
+            {firstRouteName && <Stack.Screen name={firstRouteName} options={{ animation: 'fade' }} />}
+            {routeNames.map((name) => (
+              <Stack.Screen key={name} name={name} />
+            ))}
+          </Stack.Protected>
+        ))}
+        <Stack.Protected guard={isTokenExpired}>
+          <Stack.Screen name="auth/renew" />
+        </Stack.Protected>
+      </Stack>
+      <NotificationTapRouter />
+      {phase === 'student' && <StudentAlerts />}
+    </>
   );
 }

@@ -1,10 +1,13 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from 'expo-router/js-tabs';
 import { use, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useScreenPadding } from '@/hooks/useScreenPadding';
 import { createStylesHook } from '@/hooks/useStyles';
+import { useTheme } from '@/hooks/useTheme';
 import { SPACE } from '@/theme/metrics';
+import { applyOpacity } from '@/theme/themes';
 
 import { TabButton, type TabItem } from './TabButton';
 
@@ -15,6 +18,7 @@ type Props = Pick<BottomTabBarProps, 'state' | 'navigation' | 'insets'> & {
 };
 
 export function FloatingTabBar({ state, navigation, insets, tabs, accessory }: Props): ReactElement {
+  const { colors } = useTheme();
   const styles = useStyles();
   const { paddingHorizontal } = useScreenPadding();
   const reportHeight = use(BottomTabBarHeightCallbackContext);
@@ -30,6 +34,11 @@ export function FloatingTabBar({ state, navigation, insets, tabs, accessory }: P
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
       style={[styles.container, { paddingHorizontal, paddingBottom: Math.max(insets.bottom, SPACE.md) }]}
     >
+      <LinearGradient
+        colors={[applyOpacity(colors.background, 0), colors.background]}
+        locations={[0.1, 0.7]}
+        style={styles.backdrop}
+      />
       {accessory}
       <View role="tablist" style={styles.bar}>
         {tabs.map((tab) => (
@@ -47,6 +56,7 @@ export function FloatingTabBar({ state, navigation, insets, tabs, accessory }: P
 
 const useStyles = createStylesHook(({ colors, shadows }) => ({
   container: { position: 'absolute', left: 0, right: 0, bottom: 0, gap: SPACE.sm, pointerEvents: 'box-none' },
+  backdrop: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   bar: {
     flexDirection: 'row',
     paddingHorizontal: SPACE.xs,
