@@ -15,6 +15,7 @@ type NotifierState = {
   scheduled: Record<NotificationChannel, readonly LocalNotification[]>;
   settingsOpenCount: number;
   pushToken: string;
+  mutedUrl: string | null;
 };
 
 type RecordingNotifier = Notifier & { state: StoreApi<NotifierState>; simulateTap: (url: string) => void };
@@ -28,6 +29,7 @@ export function createRecordingNotifier(): RecordingNotifier {
     promptResult: 'granted',
     scheduled: EMPTY_SCHEDULE,
     settingsOpenCount: 0,
+    mutedUrl: null,
     pushToken: createUuid().replaceAll('-', '').repeat(2),
   }));
 
@@ -49,6 +51,7 @@ export function createRecordingNotifier(): RecordingNotifier {
       tapListeners.add(listener);
       return () => tapListeners.delete(listener);
     },
+    setMutedUrl: (mutedUrl) => state.setState({ mutedUrl }),
     getPushToken: async () => ({ token: state.getState().pushToken, platform: 'ios' }),
   };
 }

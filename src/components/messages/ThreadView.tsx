@@ -9,6 +9,7 @@ import { QueryStatus } from '@/components/ui/QueryStatus';
 import { ScreenScroll } from '@/components/ui/ScreenScroll';
 import { useMessageSender } from '@/hooks/messages/useMessageSender';
 import { useThread } from '@/hooks/messages/useThread';
+import { useMutedPushes } from '@/hooks/push/useMutedPushes';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useScreenPadding } from '@/hooks/useScreenPadding';
 import { useTheme } from '@/hooks/useTheme';
@@ -33,6 +34,7 @@ export function ThreadView({ linkId }: Props): ReactElement {
   const listRef = useRef<FlatList<ThreadItem>>(null);
   const { query, items, olderPageStatus, loadOlderMessages } = useThread(linkId);
   const { sendDraft, retryMessage, discardMessage } = useMessageSender(linkId);
+  useMutedPushes(`/messages/${linkId}`);
 
   function sendAndScroll(): void {
     sendDraft();
@@ -72,6 +74,8 @@ export function ThreadView({ linkId }: Props): ReactElement {
           maintainVisibleContentPosition={SCROLL_ANCHOR}
           keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
+          // Android cannot select text in a list that clips its subviews.
+          removeClippedSubviews={false}
           tabIndex={0}
           contentContainerStyle={[styles.messages, { paddingHorizontal }]}
           ListFooterComponent={

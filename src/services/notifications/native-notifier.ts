@@ -67,10 +67,11 @@ function subscribeToTaps(listener: (url: string) => void): () => void {
 }
 
 export function createNativeNotifier(): Notifier {
+  let mutedUrl: string | null = null;
   Notifications.setNotificationHandler({
     handleNotification: ({ request }) => {
       // In the foreground the timer plays its own chime and opens its sheet.
-      const isShown = !request.identifier.startsWith('timer:');
+      const isShown = !request.identifier.startsWith('timer:') && request.content.data?.url !== mutedUrl;
       return Promise.resolve({
         shouldShowBanner: isShown,
         shouldShowList: isShown,
@@ -87,6 +88,8 @@ export function createNativeNotifier(): Notifier {
     return lastOperation;
   }
 
+  let unregistration: Promise<unknown> = Promise.resolve();
+
   return {
     async setChannelNames(names) {
       if (Platform.OS !== 'android') return;
@@ -101,9 +104,17 @@ export function createNativeNotifier(): Notifier {
     requestPermission: async () => toPermission(await Notifications.requestPermissionsAsync()),
     openSystemSettings: () => Linking.openSettings(),
     replaceScheduled: (channel, notifications) => runInOrder(() => replaceScheduled(channel, notifications)),
-    clearAll: () => runInOrder(clearAll),
+    clearAll() {
+      // After an offline sign-out the server still has the token. On Android this needs Firebase and a connection.
+      unregistration = Promise.allSettled([Notifications.unregisterForNotificationsAsync()]);
+      return runInOrder(clearAll);
+    },
     subscribeToTaps,
+    setMutedUrl(url) {
+      mutedUrl = url;
+    },
     async getPushToken() {
+      await unregistration;
       const pushToken = await Notifications.getDevicePushTokenAsync();
       return { token: String(pushToken.data), platform: Platform.OS === 'ios' ? 'ios' : 'android' };
     },

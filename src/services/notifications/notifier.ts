@@ -21,10 +21,12 @@ export type Notifier = {
   openSystemSettings: () => Promise<void>;
   /** Makes `notifications` the only ones scheduled on `channel`. Calls take effect in order. */
   replaceScheduled: (channel: NotificationChannel, notifications: readonly LocalNotification[]) => Promise<void>;
-  /** Cancels every scheduled notification and dismisses the delivered ones. */
+  /** Cancels every scheduled notification, dismisses the delivered ones and stops pushes until `getPushToken`. */
   clearAll: () => Promise<void>;
   /** Reports the `url` of each tapped notification, including the one that launched the app. Returns an unsubscribe function. */
   subscribeToTaps: (listener: (url: string) => void) => () => void;
+  /** Hides the notifications for `url` that arrive in the foreground; null hides none. */
+  setMutedUrl: (url: string | null) => void;
   /** Rejects when the build has no push credentials. */
   getPushToken: () => Promise<PushToken>;
 };

@@ -17,6 +17,7 @@ jest.mock('expo-notifications', () => ({
   cancelScheduledNotificationAsync: async (identifier: string) => mockScheduledRequests.delete(identifier),
   cancelAllScheduledNotificationsAsync: async () => mockScheduledRequests.clear(),
   dismissAllNotificationsAsync: jest.fn(),
+  unregisterForNotificationsAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
@@ -128,6 +129,23 @@ test.each([
     });
   },
 );
+
+test('in the foreground, a push for the muted url shows no banner', async () => {
+  createNativeNotifier().setMutedUrl('/student/focus');
+  const handler = library.setNotificationHandler.mock.lastCall?.[0];
+
+  const behavior = await handler?.handleNotification(buildResponse('push-1').notification);
+
+  expect(behavior?.shouldShowBanner).toBe(false);
+});
+
+test('clearAll unregisters from pushes and succeeds when that fails', async () => {
+  library.unregisterForNotificationsAsync.mockRejectedValueOnce(new Error('SERVICE_NOT_AVAILABLE'));
+
+  await createNativeNotifier().clearAll();
+
+  expect(library.unregisterForNotificationsAsync).toHaveBeenCalled();
+});
 
 test('reports and clears the tap that launched the app', () => {
   library.getLastNotificationResponse.mockReturnValueOnce(buildResponse('timer:1'));
