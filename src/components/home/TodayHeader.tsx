@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { BellButton } from '@/components/inbox/BellButton';
 import { MessagesButton } from '@/components/messages/MessagesButton';
@@ -14,10 +14,13 @@ import { useTranslator } from '@/hooks/useTranslator';
 import { getFirstName } from '@/lib/person-name';
 import { SPACE } from '@/theme/metrics';
 
+const NARROW_SCREEN_WIDTH = 360;
+
 export function TodayHeader(): ReactElement {
   const { t, formatDate } = useTranslator();
   const { displayName } = useProfile();
   const today = useToday();
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
 
   return (
     <HeaderBar>
@@ -28,7 +31,13 @@ export function TodayHeader(): ReactElement {
         <Text variant="caption" color="textSubdued" numberOfLines={1} maxFontSizeMultiplier={1.4}>
           {formatDate(today, 'weekdayDayMonth')}
         </Text>
-        <Text variant="heading" role="heading" numberOfLines={1} style={styles.greeting}>
+        <Text
+          variant={isNarrow ? 'section' : 'heading'}
+          role="heading"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.greeting}
+        >
           {t('home.greeting', { name: getFirstName(displayName) })}
         </Text>
       </View>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { QueryStatus } from '@/components/ui/QueryStatus';
 import { ScreenScroll } from '@/components/ui/ScreenScroll';
+import { SectionTitle } from '@/components/ui/SectionTitle';
 import { useInviteCode } from '@/hooks/links/useInviteCode';
 import { useLinks } from '@/hooks/links/useLinks';
 import { useTranslator } from '@/hooks/useTranslator';
@@ -10,7 +11,7 @@ import { LIVE_POLL_INTERVAL_MS } from '@/services/links/link-queries';
 
 import { CoachAccessSection } from './CoachAccessSection';
 import { InviteHero } from './InviteHero';
-import { LinkedCoachesSection } from './LinkedCoachesSection';
+import { LinkedCoachCard } from './LinkedCoachCard';
 
 /** The server enforces this limit; the screen only explains it. */
 const MAX_COACH_COUNT = 3;
@@ -30,7 +31,10 @@ export function CoachesView(): ReactElement {
       <QueryStatus query={{ data, error: linksError ?? inviteError }} skeletonCardHeights={[190]} />
       {data && (
         <>
-          <LinkedCoachesSection links={data.links} />
+          {data.links.length > 0 && <SectionTitle title={t('links.yourCoaches')} />}
+          {data.links.map((link) => (
+            <LinkedCoachCard key={link.id} link={link} />
+          ))}
           {data.links.length < MAX_COACH_COUNT ? (
             <InviteHero
               inviteCode={data.inviteCode}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
+import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { createStylesHook } from '@/hooks/useStyles';
@@ -32,12 +33,18 @@ export function MessageItem({ item, onRetry, onDiscard }: Props): ReactElement {
       )}
       <MessageBubble item={item} />
       {item.status === 'failed' && (
-        <Row style={styles.failure}>
+        <Row gap={0} style={styles.failure}>
           <FieldError message={t('messages.status.failed')} />
-          <Button label={t('common.delete')} variant="link" isCompact onPress={() => onDiscard(item.id)} />
+          <IconButton
+            icon="trash-outline"
+            label={t('common.delete')}
+            variant="plain"
+            color="textSubdued"
+            onPress={() => onDiscard(item.id)}
+          />
           <Button
             label={t('messages.resend')}
-            icon="refresh"
+
             variant="link"
             isCompact
             onPress={() => onRetry(item.id)}

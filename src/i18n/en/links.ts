@@ -3,7 +3,8 @@ export const links = {
   shortcut: { addTitle: 'Link a coach', addSubtitle: 'Share your progress and get tasks' },
   yourCoaches: 'Your coaches',
   linkedOn: 'Linked: %{day}',
-  sendMessage: 'Message %{name}',
+  sendMessage: 'Message',
+  remove: 'Remove',
   limitReached: 'You have %{count} coaches, the most allowed. Remove one to add another.',
   invite: {
     title: 'Study with a coach',

@@ -10,7 +10,7 @@ export const tasks = {
   reopened: 'Task is open again',
   startFocus: 'Start focus: %{title}',
   fromCoach: 'from %{name}',
-  progress: '%{solved} / %{target}',
+  progress: '%{solved}\u00A0/\u00A0%{target}',
   targetReached: 'Question target reached: %{title}',
   groups: { overdue: 'Overdue', today: 'Today', upcoming: 'Upcoming', undated: 'No due date', done: 'Done' },
   due: {

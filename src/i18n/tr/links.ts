@@ -6,7 +6,8 @@ export const links: Translation<typeof english> = {
   shortcut: { addTitle: 'Koç ekle', addSubtitle: 'İlerlemeni paylaş, görev al' },
   yourCoaches: 'Koçların',
   linkedOn: 'Eklendi: %{day}',
-  sendMessage: 'Mesaj gönder: %{name}',
+  sendMessage: 'Mesaj gönder',
+  remove: 'Kaldır',
   limitReached: 'En fazla %{count} koçun olabilir. Yenisini eklemek için birini kaldır.',
   invite: {
     title: 'Koçunla birlikte çalış',

@@ -13,7 +13,7 @@ export const tasks: Translation<typeof english> = {
   reopened: 'Görev yeniden açıldı',
   startFocus: 'Çalışmaya başla: %{title}',
   fromCoach: '%{name} Hoca',
-  progress: '%{solved} / %{target}',
+  progress: '%{solved}\u00A0/\u00A0%{target}',
   targetReached: 'Soru hedefine ulaştın: %{title}',
   groups: { overdue: 'Gecikti', today: 'Bugün', upcoming: 'Yaklaşan', undated: 'Son günü yok', done: 'Tamamlandı' },
   due: { overdue: '%{count} gün gecikti', done: 'Tamamlandı: %{day}' },

@@ -14,7 +14,7 @@ function compareEntries(left: { timestamp: string }, right: { timestamp: string 
  */
 export function createNewestRecordLister<Item extends AnyRecord>(
   getTimestamp: (record: Item) => string | null,
-): (table: Table<Item>, limit: number) => Item[] {
+): (table: Table<Item>, limit: number, isIncluded?: (record: Item) => boolean) => Item[] {
   const sortPartition = memoizeByIdentity((partition: Partition<Item>) => {
     const entries = Object.values(partition).flatMap(({ record }) => {
       const timestamp = getTimestamp(record);
@@ -24,11 +24,12 @@ export function createNewestRecordLister<Item extends AnyRecord>(
     return { entries, timestamp: entries[0]?.timestamp ?? '' };
   });
 
-  return (table, limit) => {
+  return (table, limit, isIncluded = () => true) => {
     let newestEntries: Entry<Item>[] = [];
     for (const { entries, timestamp } of Object.values(table).map(sortPartition).sort(compareEntries)) {
       if (timestamp <= (newestEntries[limit - 1]?.timestamp ?? '')) break;
-      newestEntries = [...newestEntries, ...entries].sort(compareEntries).slice(0, limit);
+      const includedEntries = entries.filter(({ record }) => isIncluded(record));
+      newestEntries = [...newestEntries, ...includedEntries].sort(compareEntries).slice(0, limit);
     }
     return newestEntries.map(({ record }) => record);
   };

@@ -22,9 +22,9 @@ export function selectTask(state: AccountState, taskId: string | null): TrackedT
 
 /** Returns the ids of the rows of `table` that `otherTable` lacks or holds in another version. */
 function listUnsharedIds(table: Table, otherTable: Table): string[] {
-  return Object.entries(table)
-    .filter(([key, partition]) => partition !== otherTable[key])
-    .flatMap(([key, partition]) => Object.keys(partition).filter((id) => partition[id] !== otherTable[key]?.[id]));
+  return Object.keys(table)
+    .filter((key) => table[key] !== otherTable[key])
+    .flatMap((key) => Object.keys(table[key] ?? {}).filter((id) => table[key]?.[id] !== otherTable[key]?.[id]));
 }
 
 function listChangedIds(table: Table, previousTable: Table): string[] {
@@ -58,9 +58,11 @@ export const selectOpenTasks = createOpenTasksSelector();
 
 const listNewestCompletions = createNewestRecordLister((completion: TaskCompletion) => completion.doneAt);
 
-/** Returns the tasks of the `limit` latest completions, without deleted tasks. */
+/** Returns the `limit` tasks that were completed last. */
 export function selectDoneTasks(state: AccountState, limit: number): TrackedTask[] {
-  return listNewestCompletions(state.tables.taskCompletions, limit).flatMap(({ id }) => selectTask(state, id) ?? []);
+  const hasTask = ({ id }: TaskCompletion): boolean => selectTask(state, id) !== undefined;
+  const completions = listNewestCompletions(state.tables.taskCompletions, limit, hasTask);
+  return completions.flatMap(({ id }) => selectTask(state, id) ?? []);
 }
 
 /** Returns the task's subject and topic without deleted ones; undefined if no subject remains. */
