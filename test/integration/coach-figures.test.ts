@@ -2,7 +2,7 @@ import { array, constantFrom, integer, record, sample } from 'fast-check';
 
 import { shiftDate } from '@/lib/local-date';
 import { getCurrentStreak } from '@/lib/streak';
-import { createInviteCode, getLinkedStudentDetail, redeemInviteCode } from '@/services/api/generated/sdk.gen';
+import { getLinkedStudentDetail } from '@/services/api/generated/sdk.gen';
 import type { KeyedTotals } from '@/services/api/generated/types.gen';
 import {
   selectStudyHistory,
@@ -10,6 +10,7 @@ import {
   selectTotalsByTopicId,
 } from '@/services/storage/totals-selectors';
 
+import { linkAccounts } from '../support/link-fixtures';
 import { buildRecord, TEST_SUBJECT } from '../support/record-builders';
 import { connectDevice, createServerAccount } from '../support/server-accounts';
 import { startTestServer, type TestServer } from '../support/test-server';
@@ -59,11 +60,13 @@ test.each(sample(recordsArbitrary, { seed: 8, numRuns: 12 }))(
     const student = await createServerAccount(server, {
       records: { subjects: [TEST_SUBJECT], topics: [topic], ...records },
     });
-    const { client } = await createServerAccount(server, { profile: { role: 'coach' } });
-    const { data: inviteCode } = await createInviteCode({ client: student.client });
-    await redeemInviteCode({ client, body: { code: inviteCode.code } });
+    const coach = await createServerAccount(server, { profile: { role: 'coach' } });
+    await linkAccounts(coach, student);
 
-    const { data: detail } = await getLinkedStudentDetail({ client, path: { studentId: student.accountId } });
+    const { data: detail } = await getLinkedStudentDetail({
+      client: coach.client,
+      path: { studentId: student.accountId },
+    });
 
     const state = (await connectDevice(server, student)).store.getState();
     const history = selectStudyHistory(state);
