@@ -1,15 +1,16 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { TaskFormFields } from '@/components/tasks/TaskFormFields';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
+import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useAssignmentForm } from '@/hooks/coach/useAssignmentForm';
 import { useTranslator } from '@/hooks/useTranslator';
 import { getErrorMessageKey } from '@/services/api/error-messages';
-import { SPACE } from '@/theme/metrics';
+import { RADII, SIZES } from '@/theme/metrics';
 
 import { RecipientField } from './RecipientField';
 import { RecipientSheet } from './RecipientSheet';
@@ -46,22 +47,23 @@ export function AssignTaskSheet({ initialStudentId, onClose }: Props): ReactElem
       <RecipientField recipients={recipients} isSubmitted={isSubmitted} onPress={() => setIsPickerOpen(true)} />
       <TaskFormFields control={form.control} readOnlyCatalog={catalog} />
       {error && <FieldError message={t(getErrorMessageKey(error, { not_found: 'coach.assign.unlinked' }))} />}
-      <View style={styles.actions}>
+      <Row style={styles.actions}>
+        <Button
+          label={t('coach.assign.submitAndContinue')}
+          variant="secondary"
+          isCompact
+          isDisabled={isPending}
+          onPress={() => submitAssignment(() => setAssignedCount(assignedCount + 1))}
+          style={styles.action}
+        />
         <Button
           label={t('coach.assign.submit')}
           icon="paper-plane"
           isLoading={isPending}
           onPress={() => submitAssignment(onClose)}
+          style={styles.action}
         />
-        <Button
-          label={t('coach.assign.submitAndContinue')}
-          icon="add"
-          variant="secondary"
-          isCompact
-          isDisabled={isPending}
-          onPress={() => submitAssignment(() => setAssignedCount(assignedCount + 1))}
-        />
-      </View>
+      </Row>
       {catalogOwner && recipients.some(({ id }) => id !== catalogOwner.id) && (
         <Text variant="caption" color="textSubdued" isCentered>
           {t('coach.assign.catalogHint', { name: catalogOwner.displayName })}
@@ -72,5 +74,6 @@ export function AssignTaskSheet({ initialStudentId, onClose }: Props): ReactElem
 }
 
 const styles = StyleSheet.create({
-  actions: { gap: SPACE.sm },
+  actions: { flexWrap: 'wrap' },
+  action: { flexGrow: 1, minHeight: SIZES.control, borderRadius: RADII.control },
 });

@@ -36,7 +36,8 @@ export function AssignedTasksView({ student, hasNoStudents, onClearStudent, onAs
   const { query, counts, loadNextPage } = useAssignedTasks(status, student?.id);
   const tasks = query.data ?? [];
   const isEmpty = query.data?.length === 0;
-  const isFirstUse = isEmpty && (hasNoStudents || (!status && !student));
+  const isFiltered = status !== undefined || student !== undefined;
+  const isFirstUse = isEmpty && (hasNoStudents || !isFiltered);
   const firstUseState = hasNoStudents ? 'noStudents' : 'noTasks';
 
   function renderTask(task: CoachTask): ReactElement {
@@ -62,7 +63,7 @@ export function AssignedTasksView({ student, hasNoStudents, onClearStudent, onAs
           />
         )}
         {!isFirstUse && counts && <AssignedTasksHero counts={counts} onAssign={onAssign} />}
-        {!isFirstUse && (
+        {!isFirstUse && (counts || isFiltered) && (
           <View style={styles.filters}>
             <ChipRow>
               <Chip label={t('coach.tasks.statuses.all')} isSelected={!status} onPress={() => setStatus(undefined)} />

@@ -14,7 +14,6 @@ import { useTranslator } from '@/hooks/useTranslator';
 import { toStatsSource } from '@/lib/coach/student-sources';
 import { listExamComparisons, type ExamComparison } from '@/lib/mock-exams/exam-results';
 import type { CoachTask, LinkedStudentDetail } from '@/services/api/generated/types.gen';
-import { getExamTitle } from '@/services/mock-exams/exam-title';
 
 import { AssignTaskSheet } from './AssignTaskSheet';
 import { AttentionCard } from './AttentionCard';
@@ -86,8 +85,8 @@ export function LinkedStudentView({ studentId, query }: Props): ReactElement {
           </>
         )}
       </CardListView>
-      {openExam && (
-        <Sheet title={getExamTitle(t, openExam.exam)} onClose={closeRow}>
+      {student && openExam && (
+        <Sheet title={student.displayName} onClose={closeRow}>
           <MockExamDetail {...openExam} />
         </Sheet>
       )}

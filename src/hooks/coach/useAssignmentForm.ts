@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 
 import { useTaskForm } from '@/hooks/tasks/useTaskForm';
+import { chooseCatalogOwner } from '@/lib/coach/coach-tasks';
 import { toStudyCatalog } from '@/lib/coach/student-sources';
 import type { StudentSummary } from '@/lib/coach/student-summaries';
 import type { StudyCatalog } from '@/lib/study-catalog';
@@ -39,7 +40,8 @@ export function useAssignmentForm(initialStudentId: string | undefined): Assignm
   function selectRecipients(studentIds: readonly string[]): void {
     setSelectedIds(studentIds);
     // A chosen target refers to the current catalog, and would be lost with it.
-    if (form.getValues('target') === null) setCatalogOwnerId(studentIds[0]);
+    if (form.getValues('target') !== null) return;
+    setCatalogOwnerId(chooseCatalogOwner(students.filter(({ id }) => studentIds.includes(id)))?.id);
   }
 
   function sendValues(values: TaskValues, onAssigned: () => void): void {
