@@ -1,9 +1,11 @@
 import { useState, type ReactElement } from 'react';
 
+import { AiNoteCard } from '@/components/ai/AiNoteCard';
 import { GoalSheet } from '@/components/settings/GoalSheet';
 import { OpenTasksSection } from '@/components/tasks/OpenTasksSection';
 import { MascotMessage } from '@/components/ui/MascotMessage';
 import { ScreenScroll } from '@/components/ui/ScreenScroll';
+import { useToday } from '@/hooks/useToday';
 import { useTodayProgress } from '@/hooks/useTodayProgress';
 import { useTranslator } from '@/hooks/useTranslator';
 
@@ -13,6 +15,7 @@ import { ShortcutsCard } from './ShortcutsCard';
 
 export function TodayView(): ReactElement {
   const { t } = useTranslator();
+  const today = useToday();
   const progress = useTodayProgress();
   const [isGoalSheetOpen, setIsGoalSheetOpen] = useState(false);
 
@@ -28,6 +31,7 @@ export function TodayView(): ReactElement {
         />
       )}
       <OpenTasksSection />
+      <AiNoteCard kind="tip" periodKey={today} />
       <ShortcutsCard />
       {isGoalSheetOpen && <GoalSheet onClose={() => setIsGoalSheetOpen(false)} />}
     </ScreenScroll>

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { AiNoteCard } from '@/components/ai/AiNoteCard';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
@@ -31,6 +32,7 @@ export function StatsView({ source, weekStart }: Props): ReactElement {
         <StatsReport
           source={source}
           week={week}
+          weekSummary={<AiNoteCard kind="weekly" periodKey={weekStart} />}
           onOpenSubject={(subjectId) => router.navigate(`/student/subject/${subjectId}`)}
         />
       )}

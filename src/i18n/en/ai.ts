@@ -2,7 +2,7 @@ export const ai = {
   title: 'AI Tools',
   shortcutHint: 'Flashcards, quizzes and summaries',
   shortcutHintWithoutModel: 'Write and review flashcards',
-  onDevice: 'On this phone',
+  onDevice: 'Written by AI on this phone',
   privacy:
     'Your notes, tips and summaries never leave this phone. Decks, cards and quiz results that you save sync to your account.',
   failed: 'Couldn’t create, try again',

@@ -21,7 +21,6 @@ export const decks = {
   },
   detail: {
     cards: 'Cards',
-    due: 'Due today',
     learned: 'Learned',
     caughtUp: 'All caught up',
     generate: 'Cards from notes',

@@ -5,7 +5,7 @@ export const ai: Translation<typeof english> = {
   title: 'Yapay zekâ araçları',
   shortcutHint: 'Bilgi kartları, mini testler ve özetler',
   shortcutHintWithoutModel: 'Bilgi kartı yaz ve tekrar et',
-  onDevice: 'Bu telefonda',
+  onDevice: 'Telefonundaki yapay zekâ yazar',
   privacy:
     'Notların, önerilerin ve özetlerin bu telefondan çıkmaz. Kaydettiğin desteler, kartlar ve mini test sonuçları hesabınla eşitlenir.',
   failed: 'Oluşturulamadı, tekrar dene',

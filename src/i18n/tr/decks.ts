@@ -24,7 +24,6 @@ export const decks: Translation<typeof english> = {
   },
   detail: {
     cards: 'Kartlar',
-    due: 'Bugün',
     learned: 'Öğrenilen',
     caughtUp: 'Tekrarların tamam',
     generate: 'Notlardan kart',

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 import type { CardText } from '@/lib/decks/card-schedule';
-import { OPTION_LETTERS } from '@/lib/quiz/quiz-questions';
 import { foldText } from '@/lib/text-search';
 import { zCard, zQuizItem } from '@/services/api/generated/zod.gen';
 
@@ -26,15 +25,15 @@ export const cardOutputSchema = z
   })
   .meta({ title: 'Flashcard' });
 
-const optionSchema = createOutputTextSchema(zQuizItem.shape.options.def.items[0]);
+const optionFields = zQuizItem.shape.options.def.items;
 
 export const questionOutputSchema = z
   .object({
     question: createOutputTextSchema(zQuizItem.shape.question),
     // An array, since the parser has no tuples. Options compare exactly: "AA" and "Aa" are different genotypes.
     options: z
-      .array(optionSchema)
-      .length(OPTION_LETTERS.length)
+      .array(createOutputTextSchema(optionFields[0]))
+      .length(optionFields.length)
       .refine((options) => new Set(options).size === options.length),
     answerIndex: zQuizItem.shape.answerIndex.describe('The zero-based index of the correct option'),
   })

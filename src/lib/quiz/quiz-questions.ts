@@ -9,7 +9,7 @@ import { zQuizItem } from '@/services/api/generated/zod.gen';
 
 export const MIN_QUESTION_COUNT = 5;
 export const MAX_QUESTION_COUNT = 10;
-export const OPTION_LETTERS = ['A', 'B', 'C', 'D'] as const;
+export const OPTION_LETTERS = 'ABCD';
 
 export type QuizQuestion = Omit<QuizItem, 'chosenIndex'>;
 

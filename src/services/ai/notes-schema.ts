@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import type { Translate } from '@/i18n/translate';
 import { MAX_NOTES_LENGTH } from '@/lib/ai/note-chunks';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import { createListJsonSchema, parseListOutput } from '@/lib/ai/model-output';
 import type { NoteChunk } from '@/lib/ai/note-chunks';
@@ -37,14 +37,24 @@ export function callModel(
   outputSchema: z.core.JSONSchema.BaseSchema,
   signal: AbortSignal,
 ): Promise<string> {
-  let timeout: ReturnType<typeof setTimeout> | undefined;
-  return new Promise<string>((resolve, reject) => {
-    const rejectAsAborted = (): void => reject(new Error('signal was aborted'));
-    if (signal.aborted) return rejectAsAborted();
-    signal.addEventListener('abort', rejectAsAborted);
-    timeout = setTimeout(() => reject(new Error(`model call exceeded ${MODEL_TIMEOUT_MS} ms`)), MODEL_TIMEOUT_MS);
-    model.generate(prompt, outputSchema).then(resolve, () => resolve(''));
-  }).finally(() => clearTimeout(timeout));
+  if (signal.aborted) return Promise.reject(new Error('signal was aborted before the model call'));
+  return new Promise((resolve, reject) => {
+    function stopWaiting(): void {
+      clearTimeout(timeout);
+      signal.removeEventListener('abort', abandonCall);
+    }
+    function abandonCall(): void {
+      stopWaiting();
+      reject(new Error(signal.aborted ? 'signal was aborted' : `model call exceeded ${MODEL_TIMEOUT_MS} ms`));
+    }
+    const timeout = setTimeout(abandonCall, MODEL_TIMEOUT_MS);
+    signal.addEventListener('abort', abandonCall);
+    void model
+      .generate(prompt, outputSchema)
+      .catch(() => '')
+      .finally(stopWaiting)
+      .then(resolve);
+  });
 }
 
 /** Calls the model once per chunk, one call at a time, with the network paused throughout. */

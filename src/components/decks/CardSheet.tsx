@@ -1,0 +1,61 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { Row } from '@/components/ui/Row';
+import { Sheet } from '@/components/ui/Sheet';
+import { useTranslator } from '@/hooks/useTranslator';
+import type { CardText } from '@/lib/decks/card-schedule';
+import { createCardSchema } from '@/services/decks/deck-schemas';
+
+type Props = { card?: CardText; onSave: (text: CardText) => void; onDelete?: () => void; onClose: () => void };
+
+/** Edits the text of `card`, or writes any number of new cards. */
+export function CardSheet({ card, onSave, onDelete, onClose }: Props): ReactElement {
+  const { t } = useTranslator();
+  const { control, formState, handleSubmit, reset } = useForm({
+    resolver: zodResolver(createCardSchema(t)),
+    defaultValues: { front: card?.front ?? '', back: card?.back ?? '' },
+  });
+
+  function saveAndClose(text: CardText): void {
+    onSave(text);
+    onClose();
+  }
+
+  function saveAndReset(text: CardText): void {
+    onSave(text);
+    reset();
+  }
+
+  return (
+    <Sheet
+      title={t(card ? 'decks.card.edit' : 'decks.card.add')}
+      hasUnsavedChanges={formState.isDirty}
+      onClose={onClose}
+    >
+      <FormTextField control={control} name="front" label={t('decks.card.front')} multiline />
+      <FormTextField control={control} name="back" label={t('decks.card.back')} multiline />
+      <Row>
+        {onDelete && (
+          <Button
+            label={t('common.delete')}
+            accessibilityLabel={t('decks.card.delete')}
+            icon="trash"
+            variant="danger"
+            onPress={onDelete}
+          />
+        )}
+        <Button label={t('common.save')} onPress={handleSubmit(saveAndClose)} style={styles.saveButton} />
+      </Row>
+      {!card && <Button label={t('decks.card.saveAndAdd')} variant="secondary" onPress={handleSubmit(saveAndReset)} />}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  saveButton: { flex: 1 },
+});

@@ -1,0 +1,73 @@
+import { useState, type ReactElement } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { CardListView } from '@/components/ui/CardListView';
+import { MascotMessage } from '@/components/ui/MascotMessage';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { useAccountState } from '@/hooks/useAccountState';
+import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
+import { useOverlays } from '@/hooks/useOverlays';
+import { useServices } from '@/hooks/useServices';
+import { useTranslator } from '@/hooks/useTranslator';
+import type { CardText } from '@/lib/decks/card-schedule';
+import type { Deck, Flashcard } from '@/lib/records';
+import { addCards } from '@/services/decks/deck-actions';
+import { selectDeckCards } from '@/services/decks/deck-selectors';
+
+import { CardRow } from './CardRow';
+import { CardSheet } from './CardSheet';
+import { DeckAiButtons } from './DeckAiButtons';
+import { DeckHero } from './DeckHero';
+
+type Props = { deck: Deck };
+
+export function DeckDetailView({ deck }: Props): ReactElement {
+  const services = useServices();
+  const { t } = useTranslator();
+  const { showToast } = useOverlays();
+  const deleteWithUndo = useDeleteWithUndo();
+  const cards = useAccountState((state) => selectDeckCards(state, deck.id));
+  const [editedCard, setEditedCard] = useState<Flashcard | null>(null);
+  const [isAdding, setIsAdding] = useState(false);
+  const addAction = { label: t('decks.card.add'), icon: 'add', onPress: () => setIsAdding(true) } as const;
+
+  function saveCard(text: CardText): void {
+    if (editedCard) services.records.updateRecord('cards', editedCard.id, text);
+    else addCards(services, deck.id, [text]);
+    showToast({ message: t('common.saved') });
+  }
+
+  function deleteCard(id: string): void {
+    setEditedCard(null);
+    deleteWithUndo('cards', id, t('decks.card.deleted'));
+  }
+
+  return (
+    <>
+      <CardListView items={cards} renderRow={(card) => <CardRow card={card} onPress={() => setEditedCard(card)} />}>
+        {cards.length > 0 ? (
+          <DeckHero deck={deck} cards={cards} />
+        ) : (
+          <MascotMessage
+            title={t('decks.detail.emptyTitle')}
+            message={t('decks.detail.emptyMessage')}
+            action={addAction}
+          />
+        )}
+        <DeckAiButtons deckId={deck.id} cardCount={cards.length} />
+        {cards.length > 0 && (
+          <SectionTitle title={t('decks.detail.cards')} trailing={<Button {...addAction} variant="link" isCompact />} />
+        )}
+      </CardListView>
+      {isAdding && <CardSheet onSave={saveCard} onClose={() => setIsAdding(false)} />}
+      {editedCard && (
+        <CardSheet
+          card={editedCard}
+          onSave={saveCard}
+          onDelete={() => deleteCard(editedCard.id)}
+          onClose={() => setEditedCard(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { useState } from 'react';
+
+import { useAccountState } from '@/hooks/useAccountState';
+import { useHaptics } from '@/hooks/useHaptics';
+import { useRecord } from '@/hooks/useRecord';
+import { useServices } from '@/hooks/useServices';
+import { useToday } from '@/hooks/useToday';
+import type { CardRating } from '@/lib/decks/card-schedule';
+import { advanceReviewSession, createReviewSession, type ReviewSession } from '@/lib/decks/review-session';
+import type { Flashcard } from '@/lib/records';
+import { rateCard } from '@/services/decks/deck-actions';
+import { selectDueCards } from '@/services/decks/deck-selectors';
+import { selectRecord } from '@/services/storage/record-selectors';
+
+type Review = {
+  session: ReviewSession;
+  /** Undefined once the review is over. */
+  card: Flashcard | undefined;
+  submitRating: (rating: CardRating) => void;
+};
+
+/** Reviews the cards that were due when the screen opened: in the deck `deckId`, or in all decks if it is null. */
+export function useReviewSession(deckId: string | null): Review {
+  const services = useServices();
+  const today = useToday();
+  const playHaptic = useHaptics();
+  const [session, setSession] = useState(() =>
+    createReviewSession(selectDueCards(services.store.getState(), deckId, today)),
+  );
+  const cardId = useAccountState((state) =>
+    session.queuedIds.find((id) => selectRecord(state, 'cards', id)?.deletedAt === null),
+  );
+  const card = useRecord('cards', cardId ?? null);
+
+  function submitRating(rating: CardRating): void {
+    if (!card) return;
+    const nextSession = advanceReviewSession(session, rateCard(services, card, rating), rating);
+    playHaptic(nextSession.queuedIds.length === 0 ? 'success' : 'tap');
+    setSession(nextSession);
+  }
+
+  return { session, card, submitRating };
+}

@@ -1,0 +1,48 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { selectDeckCards, selectDecks } from '@/services/decks/deck-selectors';
+
+import { pressButton } from '../../support/press-button';
+import { buildRecord } from '../../support/record-builders';
+import { renderApp } from '../../support/render-app';
+
+const DECK = buildRecord('decks');
+
+function renderDeck(cards = []) {
+  return renderApp(`/student/decks/${DECK.id}`, { records: { decks: [DECK], cards } });
+}
+
+test('adds a handwritten card and empties the form for the next', async () => {
+  const { services } = await renderDeck();
+  await pressButton('Add card');
+
+  fireEvent.changeText(await screen.findByLabelText('Front (question)'), ' Osmosis ');
+  fireEvent.changeText(screen.getByLabelText('Back (answer)'), 'Moves water');
+  await pressButton('Save and add another');
+
+  expect(selectDeckCards(services.store.getState(), DECK.id)).toMatchObject([
+    { front: 'Osmosis', back: 'Moves water' },
+  ]);
+  expect(screen.getByLabelText('Front (question)')).toHaveDisplayValue('');
+});
+
+test('renames the deck', async () => {
+  const { services } = await renderDeck();
+  await pressButton('More options');
+  await pressButton('Rename or change topic');
+
+  fireEvent.changeText(await screen.findByLabelText('Deck name'), 'Organelles');
+  await pressButton('Save');
+
+  expect(selectDecks(services.store.getState())).toMatchObject([{ id: DECK.id, title: 'Organelles' }]);
+});
+
+test('deletes the deck after asking', async () => {
+  const { services } = await renderDeck([buildRecord('cards', { deckId: DECK.id })]);
+
+  await pressButton('More options');
+  await pressButton('Delete deck');
+  await pressButton('Delete');
+
+  expect(selectDecks(services.store.getState())).toEqual([]);
+});

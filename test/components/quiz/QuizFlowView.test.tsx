@@ -1,0 +1,54 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { zQuizAttempt } from '@/services/api/generated/zod.gen';
+import { selectQuizAttempts } from '@/services/quiz/attempt-selectors';
+
+import { pressButton } from '../../support/press-button';
+import { buildRecord } from '../../support/record-builders';
+import { renderApp } from '../../support/render-app';
+
+async function startQuiz() {
+  const app = await renderApp('/student/ai/quiz');
+  fireEvent.changeText(await screen.findByLabelText('Your notes'), 'Osmosis moves water.');
+  await pressButton('Generate quiz');
+  return app;
+}
+
+async function answerQuestion(optionText: string, buttonName = 'Next question') {
+  fireEvent.press(await screen.findByText(optionText));
+  await pressButton(buttonName);
+}
+
+test('saves the score and lists the mistake', async () => {
+  const { services } = await startQuiz();
+
+  await answerQuestion('First distractor');
+  await answerQuestion('Right option');
+  await answerQuestion('Right option');
+  await answerQuestion('Right option');
+  await answerQuestion('Right option', 'See result');
+
+  expect(await screen.findByText('4 of 5 correct')).toBeOnTheScreen();
+  expect(screen.getByText('First distractor')).toBeOnTheScreen();
+  expect(zQuizAttempt.array().parse(selectQuizAttempts(services.store.getState()))).toMatchObject([
+    { score: 4, deckId: null },
+  ]);
+});
+
+test('does not change an answer after its feedback', async () => {
+  await startQuiz();
+
+  fireEvent.press(await screen.findByText('First distractor'));
+  fireEvent.press(screen.getByText('Right option'));
+
+  expect(screen.getByText(/^Not quite/)).toBeOnTheScreen();
+});
+
+test('refuses a deck with fewer than five cards', async () => {
+  const deck = buildRecord('decks');
+  await renderApp(`/student/ai/quiz?deckId=${deck.id}`, { records: { decks: [deck] } });
+
+  await pressButton('Generate quiz');
+
+  expect(await screen.findByText('Choose a deck with at least 5 cards.')).toBeOnTheScreen();
+});
