@@ -35,7 +35,6 @@ const useStyles = createStylesHook(({ colors }) => ({
   tile: {
     flex: 1,
     alignSelf: 'stretch',
-    justifyContent: 'center',
     paddingHorizontal: SPACE.xs,
     paddingVertical: SPACE.sm,
     borderRadius: RADII.tile,
