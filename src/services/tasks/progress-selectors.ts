@@ -18,16 +18,18 @@ const getPartitionCounter = memoizeByIdentity((partition: Partition<QuestionEntr
   };
 });
 
-const listPartitionCounters = memoizeByIdentity((table: Table<QuestionEntry>) =>
-  Object.values(table).map(getPartitionCounter),
-);
+/** Skips the partitions that precede a task; after a write, only the changed partition is summed again. */
+const getTableCounter = memoizeByIdentity((table: Table<QuestionEntry>) => {
+  const partitionCounters = Object.values(table).map(getPartitionCounter);
+  return memoizeByIdentity((task: TrackedTask) => ({
+    solvedCount: partitionCounters
+      .filter(({ lastCreatedAt }) => lastCreatedAt >= task.createdAt)
+      .reduce((sum, { getProgress }) => sum + getProgress(task).solvedCount, 0),
+  }));
+});
 
-/** Skips the partitions that precede the task; after a write, only the changed partition is summed again. */
-function selectSolvedCount(state: AccountState, task: TrackedTask): number {
-  if (task.targetQuestionCount === null) return 0;
-  return listPartitionCounters(state.tables.questionEntries)
-    .filter(({ lastCreatedAt }) => lastCreatedAt >= task.createdAt)
-    .reduce((sum, { getProgress }) => sum + getProgress(task).solvedCount, 0);
+function selectSolvedCount({ tables }: AccountState, task: TrackedTask): number {
+  return task.targetQuestionCount === null ? 0 : getTableCounter(tables.questionEntries)(task).solvedCount;
 }
 
 export function selectTaskSummary(state: AccountState, task: TrackedTask, today: LocalDate): TaskSummary {
