@@ -32,7 +32,7 @@ test('a tap on an assignment marks it read and opens its task', async () => {
   expect(selectRecords(services.store.getState(), 'notifications')).toMatchObject([{ readAt: expect.any(String) }]);
 });
 
-test('going back from an opened task returns to Today', async () => {
+test('going back from an opened task returns to the notifications', async () => {
   const { getPathname } = await renderApp('/student/today', { records: { notifications: [ASSIGNMENT] } });
   await pressButton('Notifications, 1 unread');
   await pressButton('New task from Murat');
@@ -40,7 +40,7 @@ test('going back from an opened task returns to Today', async () => {
 
   await pressButton('Back');
 
-  expect(getPathname()).toBe('/student/today');
+  expect(getPathname()).toBe('/notifications');
 });
 
 test('a due reminder counts on the bell without writing a record', async () => {
