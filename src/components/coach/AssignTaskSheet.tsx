@@ -3,17 +3,16 @@ import { StyleSheet } from 'react-native';
 
 import { TaskFormFields } from '@/components/tasks/TaskFormFields';
 import { Button } from '@/components/ui/Button';
-import { FieldError } from '@/components/ui/FieldError';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useAssignmentForm } from '@/hooks/coach/useAssignmentForm';
 import { useTranslator } from '@/hooks/useTranslator';
-import { getErrorMessageKey } from '@/services/api/error-messages';
 import { RADII, SIZES } from '@/theme/metrics';
 
 import { RecipientField } from './RecipientField';
 import { RecipientSheet } from './RecipientSheet';
+import { TaskSubmitError } from './TaskSubmitError';
 
 type Props = {
   /** Without it, the sheet starts with the choice of students. */
@@ -27,7 +26,8 @@ export function AssignTaskSheet({ initialStudentId, onClose }: Props): ReactElem
     useAssignmentForm(initialStudentId);
   const [isPickerOpen, setIsPickerOpen] = useState(initialStudentId === undefined);
   const [assignedCount, setAssignedCount] = useState(0);
-  const { isDirty, isSubmitted } = form.formState;
+  const { errors, isDirty, isSubmitted } = form.formState;
+  const lacksRecipients = isSubmitted && recipients.length === 0;
 
   if (isPickerOpen) {
     const closePicker = (): void => setIsPickerOpen(false);
@@ -44,9 +44,13 @@ export function AssignTaskSheet({ initialStudentId, onClose }: Props): ReactElem
   return (
     // The key opens each further task at the top of a new sheet.
     <Sheet key={assignedCount} title={t('coach.assign.title')} hasUnsavedChanges={isDirty} onClose={onClose}>
-      <RecipientField recipients={recipients} isSubmitted={isSubmitted} onPress={() => setIsPickerOpen(true)} />
+      <RecipientField recipients={recipients} isInvalid={lacksRecipients} onPress={() => setIsPickerOpen(true)} />
       <TaskFormFields control={form.control} readOnlyCatalog={catalog} />
-      {error && <FieldError message={t(getErrorMessageKey(error, { not_found: 'coach.assign.unlinked' }))} />}
+      <TaskSubmitError
+        hasInvalidFields={lacksRecipients || Object.keys(errors).length > 0}
+        requestError={error}
+        notFoundKey="coach.assign.unlinked"
+      />
       <Row style={styles.actions}>
         <Button
           label={t('coach.assign.submitAndContinue')}

@@ -2,7 +2,6 @@ import { useMemo, type ReactElement } from 'react';
 
 import { TaskFormFields } from '@/components/tasks/TaskFormFields';
 import { Button } from '@/components/ui/Button';
-import { FieldError } from '@/components/ui/FieldError';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useEditAssignedTask } from '@/hooks/coach/useEditAssignedTask';
@@ -11,9 +10,10 @@ import { useTaskForm } from '@/hooks/tasks/useTaskForm';
 import { useTranslator } from '@/hooks/useTranslator';
 import { getTaskCatalog } from '@/lib/coach/coach-tasks';
 import { toStudyCatalog } from '@/lib/coach/student-sources';
-import { getErrorMessageKey } from '@/services/api/error-messages';
 import type { CoachTask } from '@/services/api/generated/types.gen';
 import { toCoachTaskFields } from '@/services/coach/task-fields';
+
+import { TaskSubmitError } from './TaskSubmitError';
 
 type Props = { task: CoachTask; onClose: () => void };
 
@@ -30,7 +30,11 @@ export function EditAssignedTaskSheet({ task, onClose }: Props): ReactElement {
     <Sheet title={t('tasks.editTitle')} hasUnsavedChanges={formState.isDirty} onClose={onClose}>
       <Text color="textSubdued">{t('coach.tasks.editScope', { name: task.studentName })}</Text>
       <TaskFormFields control={control} readOnlyCatalog={catalog} />
-      {error && <FieldError message={t(getErrorMessageKey(error, { not_found: 'coach.tasks.missing' }))} />}
+      <TaskSubmitError
+        hasInvalidFields={Object.keys(formState.errors).length > 0}
+        requestError={error}
+        notFoundKey="coach.tasks.missing"
+      />
       <Button label={t('common.save')} isLoading={isPending} onPress={saveTask} />
     </Sheet>
   );

@@ -11,7 +11,6 @@ import { useToday } from '@/hooks/useToday';
 import { useTranslator } from '@/hooks/useTranslator';
 import type { Translator } from '@/i18n/translator';
 import { getWeekFigures } from '@/lib/coach/recent-days';
-import { joinDetails } from '@/lib/join-details';
 import { toLocalDate, type LocalDate } from '@/lib/local-date';
 import type { StudentOverview } from '@/services/api/generated/types.gen';
 import { formatExamCountdown } from '@/services/curriculum/countdown-label';
@@ -42,11 +41,13 @@ export function LinkedStudentHero({ student }: Props): ReactElement {
         </View>
         <View style={styles.texts}>
           <Text variant="button" color="onHero">
-            {joinDetails([
-              formatExamCountdown(t, student, student.today) ?? t(`common.examTracks.${examTrack}`),
-              examTrack === 'YKS' && examField && t(`subjects.starter.lists.${examField}`),
-            ])}
+            {formatExamCountdown(t, student, student.today) ?? t(`common.examTracks.${examTrack}`)}
           </Text>
+          {examTrack === 'YKS' && examField && (
+            <Text variant="caption" color="onHero">
+              {t(`subjects.starter.lists.${examField}`)}
+            </Text>
+          )}
           <Text variant="caption" color="onHero">
             {formatLastSync(translator, student.lastSyncedAt, today)}
           </Text>

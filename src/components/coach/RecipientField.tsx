@@ -6,9 +6,9 @@ import type { StudentSummary } from '@/lib/coach/student-summaries';
 
 const MAX_NAMED_RECIPIENT_COUNT = 2;
 
-type Props = { recipients: readonly StudentSummary[]; isSubmitted: boolean; onPress: () => void };
+type Props = { recipients: readonly StudentSummary[]; isInvalid: boolean; onPress: () => void };
 
-export function RecipientField({ recipients, isSubmitted, onPress }: Props): ReactElement {
+export function RecipientField({ recipients, isInvalid, onPress }: Props): ReactElement {
   const { t } = useTranslator();
   const count = recipients.length;
   const summary =
@@ -22,7 +22,7 @@ export function RecipientField({ recipients, isSubmitted, onPress }: Props): Rea
       icon="people"
       valueText={count === 0 ? null : summary}
       placeholder={t('coach.recipients.title')}
-      errorMessage={isSubmitted && count === 0 ? t('coach.recipients.required') : undefined}
+      errorMessage={isInvalid ? t('coach.recipients.required') : undefined}
       onPress={onPress}
     />
   );

@@ -36,8 +36,7 @@ export function RecipientSheet({ selectedIds, onChange, onClose }: Props): React
       <>
         <Chip
           label={t('coach.recipients.selectAll')}
-          icon="checkmark-done"
-          iconColor="primary"
+
           onPress={() => addStudents(visibleStudents)}
         />
         {flaggedStudents.length > 0 && (

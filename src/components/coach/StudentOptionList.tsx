@@ -74,5 +74,5 @@ export function StudentOptionList({ optionRole, selectedIds, onPressStudent, ren
 
 const styles = StyleSheet.create({
   container: { flex: 1, gap: SPACE.sm },
-  shortcuts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
+  shortcuts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.xs },
 });

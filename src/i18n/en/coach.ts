@@ -92,6 +92,7 @@ export const coach = {
       one: '%{count} student doesn’t have that subject or topic, so it was left off their task.',
       other: '%{count} students don’t have that subject or topic, so it was left off their task.',
     },
+    invalidFields: 'Check the marked fields above.',
     catalogHint: 'Subjects come from %{name}’s list and are matched by name for each student.',
     unlinked: 'One of the students is no longer linked, so nothing was assigned. Check the students and try again.',
   },

@@ -92,6 +92,7 @@ export const coach: Translation<typeof english> = {
     submitAndContinue: 'Gönder ve yenisini ekle',
     assigned: { one: 'Görev verildi', other: '%{count} öğrenciye görev verildi' },
     unmatched: 'Seçilen ders veya konu %{count} öğrencinin listesinde olmadığı için görevine eklenmedi.',
+    invalidFields: 'Yukarıda işaretli alanları kontrol edin.',
     catalogHint: 'Dersler %{name} adlı öğrencinin listesinden gelir ve her öğrencide ada göre eşleştirilir.',
     unlinked: 'Öğrencilerden biri artık listenizde olmadığı için görev verilmedi. Seçimi kontrol edip tekrar deneyin.',
   },

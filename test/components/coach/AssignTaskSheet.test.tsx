@@ -1,6 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import type { Subject } from '@/lib/records';
 
 import {
   buildCoachOptions,
@@ -52,6 +51,16 @@ test('"Assign and add another" keeps the recipients and uses new task ids', asyn
   await waitFor(() => expect(postTasks).toHaveBeenCalledTimes(2));
   const taskIds = postTasks.mock.calls.flatMap(([body]) => body.recipients.map(({ taskId }) => taskId));
   expect(new Set(taskIds).size).toBe(4);
+});
+
+test('a task without a title is not sent', async () => {
+  const postTasks = await openAssignSheet(`/coach/student/${LINKED_STUDENT_ID}`);
+  await screen.findByLabelText('Students: Elif Yılmaz');
+
+  await submitTask('  ');
+
+  expect(await screen.findByText('Check the marked fields above.')).toBeOnTheScreen();
+  expect(postTasks).not.toHaveBeenCalled();
 });
 
 test('a retry after a failure sends the same input and task ids', async () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildCoachOptions, buildDashboard, buildOverview } from '../../support/coach-builders';
 import { ApiFailure } from '../../support/fake-api';
@@ -77,6 +77,16 @@ test('the Messages tab counts unread messages', async () => {
   await renderDashboard({ 'GET /links': { links: [{ ...link, unreadCount: 2 }] } });
 
   expect(await screen.findByRole('tab', { name: 'Messages, 2' })).toBeOnTheScreen();
+});
+
+test('a tapped push opens its thread', async () => {
+  const { services, getPathname } = await renderDashboard();
+  const threadPath = `/messages/${buildOverview().linkId}`;
+  await screen.findByText('Elif Yılmaz');
+
+  await act(async () => services.adapters.notifier.simulateTap(threadPath));
+
+  await waitFor(() => expect(getPathname()).toBe(threadPath));
 });
 
 test("a student cannot open the coach's screens", async () => {
