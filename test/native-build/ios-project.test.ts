@@ -15,6 +15,11 @@ test('is entitled to push and time-sensitive notifications', () => {
   });
 });
 
+test('adopts the scene life cycle that the iOS 27 SDK requires', () => {
+  expect(infoPlist).toHaveProperty('UIApplicationSceneManifest');
+  expect(readPrebuildFile('ios/Tane/AppDelegate.swift')).toContain('ExpoReactNativeFactoryProvider');
+});
+
 test('opens tane:// links', () => {
   expect(infoPlist.CFBundleURLTypes).toContainEqual({ CFBundleURLSchemes: expect.arrayContaining(['tane']) });
 });
