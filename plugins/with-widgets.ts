@@ -1,10 +1,16 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
 
-import { withDangerousMod, withPlugins, type ConfigPlugin } from 'expo/config-plugins';
+import { withFinalizedMod, withPlugins, type ConfigPlugin } from 'expo/config-plugins';
 
 const APP_GROUP = 'group.app.tane.study';
 const ASSETS_DIRECTORY = './assets/widgets';
+
+/** The App Store requires this declaration for an App Group's user defaults; the extension has its own copy. */
+const APP_GROUP_ACCESS = {
+  NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+  NSPrivacyAccessedAPITypeReasons: ['1C8F.1'],
+};
 
 /** Android's shortest period. It bounds how long a widget shows the previous day after midnight. */
 const UPDATE_PERIOD_MS = 30 * 60 * 1000;
@@ -29,14 +35,17 @@ const ANDROID_WIDGETS = [
   updatePeriodMillis: UPDATE_PERIOD_MS,
 }));
 
-/** Adds the widget picker's strings in both languages; the library's plugin supports only one. */
-const withPickerStrings: ConfigPlugin = (config) =>
-  withDangerousMod(config, [
+/**
+ * Copies the picker's strings in both languages and the counter's receiver. It runs last, because the receiver
+ * replaces the empty class that the library's plugin generates.
+ */
+const withAndroidSources: ConfigPlugin = (config) =>
+  withFinalizedMod(config, [
     'android',
     async (modConfig) => {
       const { projectRoot, platformProjectRoot } = modConfig.modRequest;
-      const outputDirectory = path.join(platformProjectRoot, 'app/src/main/res');
-      await fs.cp(path.join(projectRoot, ASSETS_DIRECTORY, 'res'), outputDirectory, { recursive: true });
+      const outputDirectory = path.join(platformProjectRoot, 'app/src/main');
+      await fs.cp(path.join(projectRoot, 'targets/android-widget'), outputDirectory, { recursive: true });
       return modConfig;
     },
   ]);
@@ -47,11 +56,12 @@ const withWidgets: ConfigPlugin = (config) => {
     ...config.ios,
     entitlements: { ...config.ios?.entitlements, 'com.apple.security.application-groups': [APP_GROUP] },
     infoPlist: { ...config.ios?.infoPlist, NSSupportsLiveActivities: true },
+    privacyManifests: { NSPrivacyAccessedAPITypes: [APP_GROUP_ACCESS] },
   };
   return withPlugins({ ...config, ios }, [
     '@bacons/apple-targets',
     ['react-native-android-widget', { fonts: FONTS, widgets: ANDROID_WIDGETS }],
-    withPickerStrings,
+    withAndroidSources,
   ]);
 };
 

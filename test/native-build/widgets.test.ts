@@ -30,6 +30,18 @@ test.each(['ios/Tane/Tane.entitlements', 'ios/.targets/TaneWidgets/generated.ent
   },
 );
 
+test.each(['ios/Tane/PrivacyInfo.xcprivacy', 'targets/widget/PrivacyInfo.xcprivacy'])(
+  "%s declares the use of the App Group's user defaults",
+  (filePath) => {
+    expect(readPrebuildPlist(filePath).NSPrivacyAccessedAPITypes).toMatchObject([
+      {
+        NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+        NSPrivacyAccessedAPITypeReasons: ['1C8F.1'],
+      },
+    ]);
+  },
+);
+
 test('the iOS app supports Live Activities', () => {
   expect(readPrebuildPlist('ios/Tane/Info.plist').NSSupportsLiveActivities).toBe(true);
 });
@@ -50,6 +62,10 @@ test('Android has a receiver for each widget', async () => {
   const receiverNames = receivers.map((receiver) => receiver.$['android:name']);
 
   expect(receiverNames).toEqual(expect.arrayContaining(WIDGET_NAMES.map((name) => `.widget.${name}`)));
+});
+
+test("the counter's receiver replaces the class that the library generates", () => {
+  expect(readPrebuildFile('android/app/src/main/java/app/tane/study/widget/QuestionCounter.java')).toContain('"tapId"');
 });
 
 test.each(WIDGET_NAMES)('%s is resizable and updates every 30 minutes', (name) => {

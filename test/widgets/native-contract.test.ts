@@ -77,3 +77,14 @@ test.each(['group.app.tane.study', 'widgetSnapshot', 'widgetTaps'])(
     expect(readSource('targets/widget/SharedStore.swift')).toContain(`"${name}"`);
   },
 );
+
+test('the Android counter extends the intent extra that the library passes to the task handler', () => {
+  const receiverSource = readSource('targets/android-widget/java/app/tane/study/widget/QuestionCounter.java');
+  const librarySource = readSource(
+    'node_modules/react-native-android-widget/android/src/main/java/com/reactnativeandroidwidget/RNWidgetProvider.java',
+  );
+
+  const extraName = /CLICK_DATA_KEY = ("\w+")/.exec(receiverSource)?.[1];
+
+  expect(librarySource).toContain(`getBundleExtra(${extraName})`);
+});
