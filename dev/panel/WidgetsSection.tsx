@@ -9,6 +9,7 @@ import { formatMetric } from '@/lib/widgets/snapshot-content';
 import type { TapOutcome } from '@/lib/widgets/snapshot-types';
 
 import type { Preview } from '../preview/preview-api';
+import { SnapshotPreview } from './SnapshotPreview';
 import { useClockTime } from './useClockTime';
 
 export function WidgetsSection({ standIns: { widgets, liveTimer, clock }, openRoute }: Preview): ReactElement | null {
@@ -27,7 +28,7 @@ export function WidgetsSection({ standIns: { widgets, liveTimer, clock }, openRo
   return (
     <section aria-label="Widgets">
       <h2>Widget snapshot of {format(snapshot.updatedAt, 'HH:mm:ss')}</h2>
-      {snapshot.entries.length === 0 && <p>{joinDetails([snapshot.message.title, snapshot.message.body])}</p>}
+      <SnapshotPreview snapshot={snapshot} nowMs={nowMs} />
       {snapshot.entries.map(({ startsAtMs, minutes, questions, streak }) => (
         <p key={startsAtMs}>
           <strong>From {format(startsAtMs, 'EEE HH:mm')}</strong>

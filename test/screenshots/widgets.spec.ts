@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import { shiftDate } from '@/lib/local-date';
 
 import { expect, test } from '../support/browser/fixtures';
@@ -90,3 +92,23 @@ for (const stateName of ['noSubject', 'noGoal', 'coach'] as const) {
     await captureScreen(`widgets-${stateName}`);
   });
 }
+
+/** The help screen needs a profile, so the dev panel draws the states without one. */
+async function showPanelPreview(page: Page, title: string) {
+  await page.getByRole('button').first().press('Alt+p');
+  await page.getByRole('img', { name: title }).scrollIntoViewIfNeeded();
+}
+
+test('widgets: signedOut', async ({ t, openDevice, captureScreen }) => {
+  const page = await openDevice(null);
+
+  await showPanelPreview(page, t('widgets.messages.signedOut.title'));
+  await captureScreen('widgets-signedOut');
+});
+
+test('widgets: noData', async ({ t, createAccount, openDevice, captureScreen }) => {
+  const page = await openDevice(await createAccount({ profile: null }));
+
+  await showPanelPreview(page, t('widgets.messages.noData.title'));
+  await captureScreen('widgets-noData');
+});

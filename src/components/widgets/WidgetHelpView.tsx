@@ -6,6 +6,7 @@ import { Banner } from '@/components/ui/Banner';
 import { ScreenScroll } from '@/components/ui/ScreenScroll';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Text } from '@/components/ui/Text';
 import { useProfile } from '@/hooks/useProfile';
 import { useServices } from '@/hooks/useServices';
 import { useWidgetSource } from '@/hooks/widgets/useWidgetSource';
@@ -57,7 +58,12 @@ export function WidgetHelpView(): ReactElement {
         </>
       )}
       <SectionTitle title={t('widgets.help.stepsTitle')} />
-      <WidgetSteps platform={platform} location={location} />
+      <WidgetSteps platform={platform} location={isCoach ? 'coachHome' : location} />
+      {platform === 'ios' && (
+        <Text variant="caption" color="textSubdued" isCentered>
+          {t('widgets.help.iosRequirement')}
+        </Text>
+      )}
     </ScreenScroll>
   );
 }

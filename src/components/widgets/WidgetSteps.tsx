@@ -11,7 +11,7 @@ import { RADII, SPACE } from '@/theme/metrics';
 
 const STEP_NAMES = ['first', 'second', 'third'] as const;
 
-type Props = { platform: WidgetPlatform; location: 'home' | 'lock' };
+type Props = { platform: WidgetPlatform; location: 'home' | 'coachHome' | 'lock' };
 
 export function WidgetSteps({ platform, location }: Props): ReactElement {
   const { t } = useTranslator();

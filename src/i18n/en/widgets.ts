@@ -1,3 +1,15 @@
+const IOS_HOME_STEPS = {
+  first: 'Touch and hold an empty spot on your Home Screen.',
+  second: 'Tap Edit, then Add Widget. On iOS 17, tap +.',
+  third: 'Search for Tane, swipe to the widget you like and tap Add Widget.',
+};
+
+const ANDROID_HOME_STEPS = {
+  first: 'Touch and hold an empty spot on your Home Screen.',
+  second: 'Tap Widgets, find Tane and drag a widget into place.',
+  third: 'To resize it, touch and hold it, then drag its edges.',
+};
+
 export const widgets = {
   captions: { minutes: '/ %{goal} min', questions: '/ %{goal} questions', questionsWithoutGoal: 'solved' },
   labels: {
@@ -47,13 +59,12 @@ export const widgets = {
     timerTitle: 'Running timer',
     timerSummary: 'Appears by itself when you start a block, and keeps counting with the phone locked.',
     stepsTitle: 'How to add them',
+    iosRequirement: 'Widgets and the Lock Screen timer need iOS 17 or later.',
+    // Turkish addresses coaches formally, so `coachHome` differs from `home` there.
     steps: {
       ios: {
-        home: {
-          first: 'Touch and hold an empty spot on your Home Screen.',
-          second: 'Tap Edit, then Add Widget. On iOS 17, tap +.',
-          third: 'Search for Tane, swipe to the widget you like and tap Add Widget.',
-        },
+        home: IOS_HOME_STEPS,
+        coachHome: IOS_HOME_STEPS,
         lock: {
           first: 'Touch and hold your Lock Screen, then tap Customize.',
           second: 'Tap the widget area or the date, and choose Tane.',
@@ -61,11 +72,8 @@ export const widgets = {
         },
       },
       android: {
-        home: {
-          first: 'Touch and hold an empty spot on your Home Screen.',
-          second: 'Tap Widgets, find Tane and drag a widget into place.',
-          third: 'To resize it, touch and hold it, then drag its edges.',
-        },
+        home: ANDROID_HOME_STEPS,
+        coachHome: ANDROID_HOME_STEPS,
         lock: {
           first: 'Allow notifications for Tane.',
           second: 'In your phone’s settings, let notifications show on the Lock Screen.',

@@ -50,12 +50,18 @@ export const widgets: Translation<typeof english> = {
     timerTitle: 'Çalışan sayaç',
     timerSummary: 'Tur başlayınca kendiliğinden görünür, telefon kilitliyken de sayar.',
     stepsTitle: 'Nasıl eklenir?',
+    iosRequirement: 'Widget’lar ve kilit ekranı sayacı için iOS 17 veya sonrası gerekir.',
     steps: {
       ios: {
         home: {
           first: 'Ana Ekran’da boş bir yere basılı tut.',
           second: 'Düzenle’ye, sonra Araç Takımı Ekle’ye dokun. iOS 17’de + simgesine dokun.',
           third: 'Tane’yi ara, istediğin widget’a kaydır ve Araç Takımı Ekle’ye dokun.',
+        },
+        coachHome: {
+          first: 'Ana Ekran’da boş bir yere basılı tutun.',
+          second: 'Düzenle’ye, sonra Araç Takımı Ekle’ye dokunun. iOS 17’de + simgesine dokunun.',
+          third: 'Tane’yi arayın, istediğiniz widget’a kaydırın ve Araç Takımı Ekle’ye dokunun.',
         },
         lock: {
           first: 'Kilit ekranına basılı tut, sonra Özelleştir’e dokun.',
@@ -66,8 +72,13 @@ export const widgets: Translation<typeof english> = {
       android: {
         home: {
           first: 'Ana Ekran’da boş bir yere basılı tut.',
-          second: 'Widget’lar’a dokun, Tane’yi bul ve istediğini yerine sürükle.',
+          second: 'Widget’lar seçeneğine dokun, Tane’yi bul ve istediğini yerine sürükle.',
           third: 'Boyutunu değiştirmek için basılı tutup kenarlarından çek.',
+        },
+        coachHome: {
+          first: 'Ana Ekran’da boş bir yere basılı tutun.',
+          second: 'Widget’lar seçeneğine dokunun, Tane’yi bulun ve istediğinizi yerine sürükleyin.',
+          third: 'Boyutunu değiştirmek için basılı tutup kenarlarından çekin.',
         },
         lock: {
           first: 'Tane’nin bildirimlerine izin ver.',

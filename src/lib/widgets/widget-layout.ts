@@ -30,7 +30,7 @@ export type WidgetLayout = {
 export function getWidgetLayout(size: Pick<WidgetInfo, 'width' | 'height'>): WidgetLayout {
   const width = Math.max(size.width, MIN_SIZE);
   const height = Math.max(size.height, MIN_SIZE);
-  const isWide = width >= MIN_WIDE_WIDTH;
+  const isWide = width >= Math.min(MIN_WIDE_WIDTH, 2 * height);
   const scale = Math.min(MAX_SCALE, width / (isWide ? BASE_WIDE_WIDTH : BASE_SIZE), height / BASE_SIZE);
   const padding = BASE_PADDING * scale;
   return { isWide, scale, padding, contentWidth: width - 2 * padding, contentHeight: height - 2 * padding };

@@ -119,16 +119,24 @@ test('shows a timer that the system dropped again on activation', async () => {
   expect(await getShownContent()).toMatchObject({ title: 'Mathematics' });
 });
 
-test('a native failure affects neither the timer nor later updates', async () => {
-  jest.spyOn(console, 'warn').mockImplementation();
-  jest.spyOn(services.adapters.liveTimer, 'showTimer').mockImplementation(() => {
-    throw new Error('module is missing');
+describe('after a native failure', () => {
+  beforeEach(async () => {
+    jest.spyOn(console, 'warn').mockImplementation();
+    jest.spyOn(services.adapters.liveTimer, 'showTimer').mockImplementation(() => {
+      throw new Error('module is missing');
+    });
+
+    dispatchTimerCommand(services, { type: 'pause' });
+    await getShownContent();
   });
 
-  dispatchTimerCommand(services, { type: 'pause' });
-  await getShownContent();
-  expect(selectTimerState(services.store.getState()).phase?.isPaused).toBe(true);
+  test('the timer has applied the command', () => {
+    expect(selectTimerState(services.store.getState()).phase?.isPaused).toBe(true);
+  });
 
-  dispatchTimerCommand(services, { type: 'stop' });
-  expect(await getShownContent()).toBeNull();
+  test('later updates still arrive', async () => {
+    dispatchTimerCommand(services, { type: 'stop' });
+
+    expect(await getShownContent()).toBeNull();
+  });
 });
