@@ -55,6 +55,13 @@ test('a quiz', async ({ t, variant, createAccount, openDevice, captureScreen }) 
   await page.getByLabel(t('ai.notes.label')).fill(SAMPLE_NOTES[variant.language]);
   await captureScreen('quiz-source');
 
+  await page.getByRole('radio', { name: t('ai.quiz.sources.deck') }).click();
+  await page.getByRole('button', { name: t('decks.chooseDeck') }).click();
+  await captureScreen('quiz-deck-picker');
+  await page.getByRole('dialog').getByRole('radio').click();
+  await captureScreen('quiz-deck-too-small');
+  await page.getByRole('radio', { name: t('ai.quiz.sources.notes') }).click();
+
   await clickButton(page, t('ai.quiz.generate'));
   const firstOption = page.getByRole('button', { name: /^A: / });
   await expect(firstOption).toBeVisible();

@@ -1,5 +1,4 @@
-import type { Page } from '@playwright/test';
-
+import { clickButton } from '../support/browser/click-button';
 import { expect, test } from '../support/browser/fixtures';
 import { LONGEST_NAMES, type Variant } from '../support/browser/variant';
 import { buildRecord, TEST_SUBJECT } from '../support/record-builders';
@@ -11,10 +10,6 @@ function buildCatalog({ hasLongNames }: Variant) {
   const subject = { ...TEST_SUBJECT, name: hasLongNames ? LONGEST_NAMES.subject : 'Matematik' };
   const topic = buildRecord('topics', { name: hasLongNames ? LONGEST_NAMES.topic : 'Fonksiyonlar' });
   return { subject, topic, records: { subjects: [subject], topics: [topic] } };
-}
-
-function clickButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).last().click();
 }
 
 test('a work block', async ({ t, variant, clock, createAccount, openDevice, captureScreen }) => {

@@ -26,7 +26,7 @@ export function AiToolsHero(): ReactElement {
         </View>
         <Mascot pose="focus" size={mascotSize} />
       </Row>
-      {dueCount > 0 && <ReviewButton />}
+      {dueCount > 0 && <ReviewButton label={t('decks.review.start')} />}
     </HeroCard>
   );
 }

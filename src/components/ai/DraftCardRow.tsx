@@ -1,28 +1,23 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
+import { NumberBadge } from '@/components/ui/NumberBadge';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { createStylesHook } from '@/hooks/useStyles';
 import { useTranslator } from '@/hooks/useTranslator';
 import type { CardText } from '@/lib/decks/card-schedule';
-import { RADII, SIZES, SPACE } from '@/theme/metrics';
+import { SIZES, SPACE } from '@/theme/metrics';
 
 type Props = { card: CardText; cardNumber: number; onEdit: () => void; onRemove: () => void };
 
 export function DraftCardRow({ card, cardNumber, onEdit, onRemove }: Props): ReactElement {
   const { t } = useTranslator();
-  const styles = useStyles();
   return (
     <Card style={styles.card}>
       <Touchable accessibilityHint={t('decks.card.edit')} onPress={onEdit} style={styles.content}>
-        <View style={styles.number}>
-          <Text variant="control" color="primary" maxFontSizeMultiplier={1.2}>
-            {cardNumber}
-          </Text>
-        </View>
+        <NumberBadge number={cardNumber} />
         <View style={styles.texts}>
           <Text variant="label">{card.front}</Text>
           <Text color="textSubdued">{card.back}</Text>
@@ -39,16 +34,8 @@ export function DraftCardRow({ card, cardNumber, onEdit, onRemove }: Props): Rea
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: 0, paddingVertical: SPACE.md, paddingRight: SPACE.xs },
   content: { flex: 1, minHeight: SIZES.touchTarget, flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  number: {
-    width: 32,
-    height: 32,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADII.pill,
-    backgroundColor: colors.primaryContainer,
-  },
   texts: { flex: 1, gap: 2 },
-}));
+});

@@ -1,11 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { Row } from '@/components/ui/Row';
+import { SaveButtonRow } from '@/components/ui/SaveButtonRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useTranslator } from '@/hooks/useTranslator';
 import type { CardText } from '@/lib/decks/card-schedule';
@@ -39,23 +38,8 @@ export function CardSheet({ card, onSave, onDelete, onClose }: Props): ReactElem
     >
       <FormTextField control={control} name="front" label={t('decks.card.front')} multiline />
       <FormTextField control={control} name="back" label={t('decks.card.back')} multiline />
-      <Row>
-        {onDelete && (
-          <Button
-            label={t('common.delete')}
-            accessibilityLabel={t('decks.card.delete')}
-            icon="trash"
-            variant="danger"
-            onPress={onDelete}
-          />
-        )}
-        <Button label={t('common.save')} onPress={handleSubmit(saveAndClose)} style={styles.saveButton} />
-      </Row>
+      <SaveButtonRow onSave={handleSubmit(saveAndClose)} onDelete={onDelete} deleteLabel={t('decks.card.delete')} />
       {!card && <Button label={t('decks.card.saveAndAdd')} variant="secondary" onPress={handleSubmit(saveAndReset)} />}
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  saveButton: { flex: 1 },
-});

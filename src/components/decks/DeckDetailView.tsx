@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { v4 as createUuid } from 'uuid';
 
 import { Button } from '@/components/ui/Button';
 import { CardListView } from '@/components/ui/CardListView';
@@ -28,12 +29,17 @@ export function DeckDetailView({ deck }: Props): ReactElement {
   const deleteWithUndo = useDeleteWithUndo();
   const cards = useAccountState((state) => selectDeckCards(state, deck.id));
   const [editedCard, setEditedCard] = useState<Flashcard | null>(null);
-  const [isAdding, setIsAdding] = useState(false);
-  const addAction = { label: t('decks.card.add'), icon: 'add', onPress: () => setIsAdding(true) } as const;
+  const [newCardId, setNewCardId] = useState<string | null>(null);
+  const addAction = { label: t('decks.card.add'), icon: 'add', onPress: () => setNewCardId(createUuid()) } as const;
 
-  function saveCard(text: CardText): void {
-    if (editedCard) services.records.updateRecord('cards', editedCard.id, text);
-    else addCards(services, deck.id, [text]);
+  function addCard(id: string, text: CardText): void {
+    addCards(services, deck.id, [{ ...text, id }]);
+    setNewCardId(createUuid());
+    showToast({ message: t('common.saved') });
+  }
+
+  function updateCard(id: string, text: CardText): void {
+    services.records.updateRecord('cards', id, text);
     showToast({ message: t('common.saved') });
   }
 
@@ -59,11 +65,13 @@ export function DeckDetailView({ deck }: Props): ReactElement {
           <SectionTitle title={t('decks.detail.cards')} trailing={<Button {...addAction} variant="link" isCompact />} />
         )}
       </CardListView>
-      {isAdding && <CardSheet onSave={saveCard} onClose={() => setIsAdding(false)} />}
+      {newCardId !== null && (
+        <CardSheet onSave={(text) => addCard(newCardId, text)} onClose={() => setNewCardId(null)} />
+      )}
       {editedCard && (
         <CardSheet
           card={editedCard}
-          onSave={saveCard}
+          onSave={(text) => updateCard(editedCard.id, text)}
           onDelete={() => deleteCard(editedCard.id)}
           onClose={() => setEditedCard(null)}
         />

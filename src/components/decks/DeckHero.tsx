@@ -21,14 +21,14 @@ type Props = { deck: Deck; cards: readonly Flashcard[] };
 
 export function DeckHero({ deck, cards }: Props): ReactElement {
   const { t, formatNumber } = useTranslator();
-  const { subject, label } = useTargetDetails(useDeckTarget(deck));
+  const { subject } = useTargetDetails(useDeckTarget(deck));
   const dueCount = filterDueCards(cards, useToday()).length;
 
   return (
     <HeroCard>
       <Row>
         <View style={styles.texts}>
-          {subject && <Tag label={label} icon={toSubjectIcon(subject.iconName)} color="onHero" />}
+          {subject && <Tag label={subject.name} icon={toSubjectIcon(subject.iconName)} color="onHero" />}
           <Text variant="heading" color="onHero">
             {dueCount > 0 ? t('decks.dueCards', { count: dueCount }) : t('decks.detail.caughtUp')}
           </Text>
@@ -36,7 +36,7 @@ export function DeckHero({ deck, cards }: Props): ReactElement {
         <Mascot pose={dueCount > 0 ? 'focus' : 'success'} size={76} />
       </Row>
       <Row>
-        <StatTile isOnHero label={t('decks.detail.cards')} value={formatNumber(cards.length)} />
+        <StatTile isOnHero label={t('decks.detail.total')} value={formatNumber(cards.length)} />
         <StatTile
           isOnHero
           label={t('decks.card.new')}
@@ -44,7 +44,7 @@ export function DeckHero({ deck, cards }: Props): ReactElement {
         />
         <StatTile isOnHero label={t('decks.detail.learned')} value={formatNumber(cards.filter(isCardLearned).length)} />
       </Row>
-      {dueCount > 0 && <ReviewButton deckId={deck.id} />}
+      <ReviewButton label={t(dueCount > 0 ? 'decks.review.start' : 'decks.review.startEarly')} deckId={deck.id} />
     </HeroCard>
   );
 }

@@ -3,17 +3,15 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { useTheme } from '@/hooks/useTheme';
-import { useTranslator } from '@/hooks/useTranslator';
 
-type Props = { deckId?: string };
+type Props = { label: string; deckId?: string };
 
 /** A hero card's button that reviews the deck `deckId`, or all decks. */
-export function ReviewButton({ deckId }: Props): ReactElement {
-  const { t } = useTranslator();
+export function ReviewButton({ label, deckId }: Props): ReactElement {
   const { isDark } = useTheme();
   return (
     <Button
-      label={t('decks.review.start')}
+      label={label}
       icon="play"
       variant={isDark ? 'primary' : 'surface'}
       onPress={() => router.navigate({ pathname: '/student/decks/review', params: deckId ? { deckId } : {} })}

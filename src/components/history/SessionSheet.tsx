@@ -1,12 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 
 import { QuestionCountFields } from '@/components/study/QuestionCountFields';
 import { TargetField } from '@/components/study/TargetField';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { Row } from '@/components/ui/Row';
+import { SaveButtonRow } from '@/components/ui/SaveButtonRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useSessionForm } from '@/hooks/history/useSessionForm';
 import { useTranslator } from '@/hooks/useTranslator';
@@ -58,14 +57,7 @@ export function SessionSheet({ session, onClose }: Props): ReactElement {
         submitBehavior="blurAndSubmit"
         returnKeyType="done"
       />
-      <Row>
-        {session && <Button icon="trash" label={t('common.delete')} variant="danger" onPress={deleteSession} />}
-        <Button label={t('common.save')} onPress={submitForm} style={styles.saveButton} />
-      </Row>
+      <SaveButtonRow onSave={submitForm} onDelete={session && deleteSession} />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  saveButton: { flex: 1 },
-});

@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { QuestionCountFields } from '@/components/study/QuestionCountFields';
 import { TargetField } from '@/components/study/TargetField';
-import { Button } from '@/components/ui/Button';
-import { Row } from '@/components/ui/Row';
+import { SaveButtonRow } from '@/components/ui/SaveButtonRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useEntryForm } from '@/hooks/questions/useEntryForm';
 import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
@@ -61,23 +60,15 @@ export function EntrySheet({ entry, initialTarget, onClose }: Props): ReactEleme
         )}
       />
       <StudyDateField control={control} name="date" />
-      <Row>
-        {entry && (
-          <Button
-            label={t('common.delete')}
-            accessibilityLabel={t('questions.entry.delete')}
-            icon="trash"
-            variant="danger"
-            onPress={() => deleteEntry(entry.id)}
-          />
-        )}
-        <Button label={t('common.save')} onPress={submitForm} style={styles.saveButton} />
-      </Row>
+      <SaveButtonRow
+        onSave={submitForm}
+        onDelete={entry && (() => deleteEntry(entry.id))}
+        deleteLabel={t('questions.entry.delete')}
+      />
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
   target: { gap: SPACE.xs },
-  saveButton: { flex: 1 },
 });

@@ -101,6 +101,6 @@ export function QuizQuestionStep({
 }
 
 const styles = StyleSheet.create({
-  question: { minHeight: 148, alignItems: 'flex-start', justifyContent: 'center', padding: SPACE.xl },
+  question: { alignItems: 'flex-start', gap: SPACE.sm, padding: SPACE.xl },
   feedback: { flex: 1 },
 });

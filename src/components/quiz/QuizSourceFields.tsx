@@ -7,14 +7,9 @@ import { DeckField } from '@/components/decks/DeckField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useAccountState } from '@/hooks/useAccountState';
 import { useTranslator } from '@/hooks/useTranslator';
-import { MAX_QUESTION_COUNT, MIN_QUESTION_COUNT } from '@/lib/quiz/quiz-questions';
+import { QUESTION_COUNT_OPTIONS } from '@/lib/quiz/quiz-questions';
 import { selectDecks } from '@/services/decks/deck-selectors';
 import { QUIZ_SOURCES, type QuizInput, type QuizRequest } from '@/services/quiz/quiz-schema';
-
-const QUESTION_COUNTS = Array.from(
-  { length: MAX_QUESTION_COUNT - MIN_QUESTION_COUNT + 1 },
-  (_, index) => MIN_QUESTION_COUNT + index,
-);
 
 type Props = { control: Control<QuizInput, unknown, QuizRequest> };
 
@@ -46,7 +41,7 @@ export function QuizSourceFields({ control }: Props): ReactElement {
         control={control}
         name="questionCount"
         render={({ field: { value, onChange } }) => (
-          <CountPicker label={t('ai.quiz.count')} counts={QUESTION_COUNTS} value={value} onChange={onChange} />
+          <CountPicker label={t('ai.quiz.count')} counts={QUESTION_COUNT_OPTIONS} value={value} onChange={onChange} />
         )}
       />
     </>

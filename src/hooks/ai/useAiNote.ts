@@ -5,6 +5,7 @@ import { useTranslator } from '@/hooks/useTranslator';
 import type { AiNoteKind } from '@/lib/ai/prompts';
 import { getStudyFacts } from '@/lib/ai/study-facts';
 import { DAYS_PER_WEEK, shiftDate, type LocalDate } from '@/lib/local-date';
+import { getAccuracy } from '@/lib/question-counts';
 import { getMinutes, sumTotals } from '@/lib/study-totals';
 import { generateAiNote, selectAiNote, type AiNote } from '@/services/ai/ai-notes';
 import { selectActivitiesBetween, selectStudyHistory } from '@/services/storage/totals-selectors';
@@ -35,6 +36,9 @@ export function useAiNote(kind: AiNoteKind, periodKey: LocalDate): AiNoteState {
   });
 
   const haveTotalsChanged =
-    note !== undefined && (note.totals.minutes !== getMinutes(totals) || note.totals.questions !== totals.solved);
+    note !== undefined &&
+    (note.totals.minutes !== getMinutes(totals) ||
+      note.totals.questions !== totals.solved ||
+      note.totals.accuracyPercent !== getAccuracy(totals));
   return { note, hasStudy: activities.length > 0, isOutdated: kind === 'weekly' && haveTotalsChanged, generation };
 }

@@ -14,7 +14,7 @@ import type { Deck, StudyTarget } from '@/lib/records';
 import { generateCards } from '@/services/ai/generate-cards';
 import { createNotesSchema } from '@/services/ai/notes-schema';
 import type { GeneratedList } from '@/services/ai/run-generation';
-import { addCards } from '@/services/decks/deck-actions';
+import { addCards, type NewCard } from '@/services/decks/deck-actions';
 import { createTargetSchema } from '@/services/forms/field-schemas';
 
 import { useGeneration, type Generation } from './useGeneration';
@@ -32,7 +32,7 @@ type FlashcardFlow = {
   result: GeneratedList<CardText> | null;
   submitNotes: () => void;
   returnToNotes: () => void;
-  saveCards: (deckId: string, cards: readonly CardText[]) => void;
+  saveCards: (deckId: string, cards: readonly NewCard[]) => void;
 };
 
 /** Leads from notes to saved cards, and asks before either is lost. `deck` suggests the topic. */
@@ -62,7 +62,7 @@ export function useFlashcardFlow(deck: Deck | undefined): FlashcardFlow {
     if (savedDeckId !== null) router.dismissTo(`/student/decks/${savedDeckId}`);
   }, [savedDeckId]);
 
-  function saveCards(deckId: string, cards: readonly CardText[]): void {
+  function saveCards(deckId: string, cards: readonly NewCard[]): void {
     addCards(services, deckId, cards);
     showToast({ message: t('ai.cards.saved', { count: cards.length }) });
     setSavedDeckId(deckId);

@@ -9,7 +9,7 @@ import type { CardRating } from '@/lib/decks/card-schedule';
 import { advanceReviewSession, createReviewSession, type ReviewSession } from '@/lib/decks/review-session';
 import type { Flashcard } from '@/lib/records';
 import { rateCard } from '@/services/decks/deck-actions';
-import { selectDueCards } from '@/services/decks/deck-selectors';
+import { selectReviewCards } from '@/services/decks/deck-selectors';
 import { selectRecord } from '@/services/storage/record-selectors';
 
 type Review = {
@@ -25,7 +25,7 @@ export function useReviewSession(deckId: string | null): Review {
   const today = useToday();
   const playHaptic = useHaptics();
   const [session, setSession] = useState(() =>
-    createReviewSession(selectDueCards(services.store.getState(), deckId, today)),
+    createReviewSession(selectReviewCards(services.store.getState(), deckId, today)),
   );
   const cardId = useAccountState((state) =>
     session.queuedIds.find((id) => selectRecord(state, 'cards', id)?.deletedAt === null),

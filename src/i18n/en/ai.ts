@@ -4,12 +4,13 @@ export const ai = {
   shortcutHintWithoutModel: 'Write and review flashcards',
   onDevice: 'Written by AI on this phone',
   privacy:
-    'Your notes, tips and summaries never leave this phone. Decks, cards and quiz results that you save sync to your account.',
+    'Notes you give the AI, tips and summaries never leave this phone. Decks, cards and quiz results that you save sync to your account.',
   failed: 'Couldn’t create, try again',
   hero: { title: 'Make it stick', message: 'A few minutes with your cards each day goes a long way.' },
   unavailable: {
     title: 'AI isn’t available on this phone',
-    message: 'Tane only uses your phone’s own model. You can still write cards and review your decks.',
+    message:
+      'You can still write and review cards. Tane uses only your phone’s own model, so the reason is one of these:',
     unsupported: {
       title: 'The phone isn’t supported',
       remedy: 'It takes an iPhone with Apple Intelligence and iOS 26 or later. Decks made on one sync to this phone.',
@@ -64,6 +65,8 @@ export const ai = {
     yourAnswer: 'Your answer',
     correctAnswer: 'Correct answer',
     another: 'Another quiz',
+    delete: 'Delete result',
+    deleted: 'Result deleted',
     attempts: 'Quiz results',
     notesAttempt: 'Quiz from notes',
     empty: { title: 'No result here', message: 'Each quiz that you finish is saved with your answers.' },

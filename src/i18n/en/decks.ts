@@ -21,6 +21,7 @@ export const decks = {
   },
   detail: {
     cards: 'Cards',
+    total: 'Total',
     learned: 'Learned',
     caughtUp: 'All caught up',
     generate: 'Cards from notes',
@@ -41,6 +42,7 @@ export const decks = {
   },
   review: {
     start: 'Start review',
+    startEarly: 'Review early',
     position: '%{position} of %{total}',
     flipHint: 'Tap the card to flip it',
     showAnswer: 'Show answer',

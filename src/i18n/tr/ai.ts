@@ -7,13 +7,13 @@ export const ai: Translation<typeof english> = {
   shortcutHintWithoutModel: 'Bilgi kartı yaz ve tekrar et',
   onDevice: 'Telefonundaki yapay zekâ yazar',
   privacy:
-    'Notların, önerilerin ve özetlerin bu telefondan çıkmaz. Kaydettiğin desteler, kartlar ve mini test sonuçları hesabınla eşitlenir.',
+    'Yapay zekâya verdiğin notlar, öneriler ve özetler bu telefondan çıkmaz. Kaydettiğin desteler, kartlar ve mini test sonuçları hesabınla eşitlenir.',
   failed: 'Oluşturulamadı, tekrar dene',
   hero: { title: 'Aklında kalsın', message: 'Kartlarına her gün birkaç dakika ayırman yeter.' },
   unavailable: {
     title: 'Bu telefonda yapay zekâ kullanılamıyor',
     message:
-      'Tane yalnızca telefonunun kendi modelini kullanır. Yine de kart yazabilir, destelerini tekrar edebilirsin.',
+      'Yine de kart yazıp tekrar edebilirsin. Tane yalnızca telefonunun kendi modelini kullanır; nedeni şunlardan biri:',
     unsupported: {
       title: 'Telefon desteklenmiyor',
       remedy:
@@ -66,6 +66,8 @@ export const ai: Translation<typeof english> = {
     yourAnswer: 'Senin cevabın',
     correctAnswer: 'Doğru cevap',
     another: 'Yeni test',
+    delete: 'Sonucu sil',
+    deleted: 'Sonuç silindi',
     attempts: 'Mini test sonuçları',
     notesAttempt: 'Notlardan mini test',
     empty: { title: 'Burada sonuç yok', message: 'Bitirdiğin her mini test, cevaplarınla birlikte kaydedilir.' },

@@ -24,6 +24,7 @@ export const decks: Translation<typeof english> = {
   },
   detail: {
     cards: 'Kartlar',
+    total: 'Toplam',
     learned: 'Öğrenilen',
     caughtUp: 'Tekrarların tamam',
     generate: 'Notlardan kart',
@@ -44,6 +45,7 @@ export const decks: Translation<typeof english> = {
   },
   review: {
     start: 'Tekrara başla',
+    startEarly: 'Erken tekrar et',
     position: 'Sıra: %{position}, toplam: %{total}',
     flipHint: 'Çevirmek için karta dokun',
     showAnswer: 'Cevabı göster',

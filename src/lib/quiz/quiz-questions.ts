@@ -8,7 +8,7 @@ import type { QuizItem } from '@/services/api/generated/types.gen';
 import { zQuizItem } from '@/services/api/generated/zod.gen';
 
 export const MIN_QUESTION_COUNT = 5;
-export const MAX_QUESTION_COUNT = 10;
+export const QUESTION_COUNT_OPTIONS = [MIN_QUESTION_COUNT, 6, 8, 10];
 export const OPTION_LETTERS = 'ABCD';
 
 export type QuizQuestion = Omit<QuizItem, 'chosenIndex'>;

@@ -18,7 +18,7 @@ export type AiNote = AiNoteKey & {
   text: string;
   createdAt: string;
   /** The period's totals when `text` was written, which tell whether it is out of date. */
-  totals: Pick<StudyFacts, 'minutes' | 'questions'>;
+  totals: Pick<StudyFacts, 'minutes' | 'questions' | 'accuracyPercent'>;
 };
 
 const AI_NOTES: LocalValue<readonly AiNote[]> = { name: 'aiNotes', initialValue: [] };
@@ -54,7 +54,7 @@ export async function generateAiNote(
     ...key,
     text: parsedOutput.text,
     createdAt: new Date(adapters.clock.getNowMs()).toISOString(),
-    totals: { minutes: facts.minutes, questions: facts.questions },
+    totals: { minutes: facts.minutes, questions: facts.questions, accuracyPercent: facts.accuracyPercent },
   };
   store.setValue(AI_NOTES, [note, ...store.getValue(AI_NOTES).filter((storedNote) => !isReplacedBy(storedNote, key))]);
 }

@@ -4,9 +4,12 @@ import type { Services } from '@/services/create-services';
 
 import { selectDeckCards } from './deck-selectors';
 
-export function addCards({ records }: Services, deckId: string, cards: readonly CardText[]): void {
-  for (const { front, back } of cards) {
-    records.createRecord('cards', { deckId, front, back, lastReviewedAt: null, schedule: null });
+/** The id is assigned before saving, so that a double tap on Save stores the card once. */
+export type NewCard = CardText & { id: string };
+
+export function addCards({ records }: Services, deckId: string, cards: readonly NewCard[]): void {
+  for (const { id, front, back } of cards) {
+    records.saveRecord('cards', id, { deckId, front, back, lastReviewedAt: null, schedule: null });
   }
 }
 

@@ -56,12 +56,17 @@ export function selectEarliestDueAt(state: AccountState, deckId: string | null):
     .sort()[0];
 }
 
-/** Returns the due cards of the deck `deckId`, or of every deck if it is null: the longest overdue first, new ones last. */
-export function selectDueCards(state: AccountState, deckId: string | null, today: LocalDate): Flashcard[] {
+/**
+ * Returns the due cards of the deck `deckId`, or of every deck if it is null: the longest overdue first, new
+ * ones last. A single deck with nothing due is reviewed early, in full.
+ */
+export function selectReviewCards(state: AccountState, deckId: string | null, today: LocalDate): Flashcard[] {
   const cards = selectCardsInScope(state, deckId);
   const getDueAtMs = ({ schedule }: Flashcard): number =>
     schedule ? Date.parse(schedule.dueAt) : Number.MAX_SAFE_INTEGER;
-  return filterDueCards(cards, today).sort((left, right) => getDueAtMs(left) - getDueAtMs(right));
+  const dueCards = filterDueCards(cards, today);
+  const isEarlyReview = deckId !== null && dueCards.length === 0;
+  return (isEarlyReview ? cards : dueCards).sort((left, right) => getDueAtMs(left) - getDueAtMs(right));
 }
 
 /**

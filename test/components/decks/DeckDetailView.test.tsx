@@ -12,18 +12,37 @@ function renderDeck(cards = []) {
   return renderApp(`/student/decks/${DECK.id}`, { records: { decks: [DECK], cards } });
 }
 
+async function typeCard(front: string, back: string) {
+  fireEvent.changeText(await screen.findByLabelText('Front (question)'), front);
+  fireEvent.changeText(screen.getByLabelText('Back (answer)'), back);
+}
+
 test('adds a handwritten card and empties the form for the next', async () => {
   const { services } = await renderDeck();
   await pressButton('Add card');
 
-  fireEvent.changeText(await screen.findByLabelText('Front (question)'), ' Osmosis ');
-  fireEvent.changeText(screen.getByLabelText('Back (answer)'), 'Moves water');
+  await typeCard(' Osmosis ', 'Moves water');
   await pressButton('Save and add another');
 
   expect(selectDeckCards(services.store.getState(), DECK.id)).toMatchObject([
     { front: 'Osmosis', back: 'Moves water' },
   ]);
   expect(screen.getByLabelText('Front (question)')).toHaveDisplayValue('');
+});
+
+test('stores a second card beside the first', async () => {
+  const { services } = await renderDeck();
+  await pressButton('Add card');
+  await typeCard('Osmosis', 'Moves water');
+  await pressButton('Save and add another');
+
+  await typeCard('Diffusion', 'Moves gases');
+  await pressButton('Save');
+
+  expect(selectDeckCards(services.store.getState(), DECK.id)).toMatchObject([
+    { front: 'Osmosis' },
+    { front: 'Diffusion' },
+  ]);
 });
 
 test('renames the deck', async () => {

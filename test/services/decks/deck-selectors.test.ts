@@ -1,6 +1,6 @@
 import { scheduleCard } from '@/lib/decks/card-schedule';
 import { deleteDeck, rateCard } from '@/services/decks/deck-actions';
-import { createDueCountSelector, selectDueCards } from '@/services/decks/deck-selectors';
+import { createDueCountSelector, selectReviewCards } from '@/services/decks/deck-selectors';
 import { selectRecords } from '@/services/storage/record-selectors';
 
 import { buildRecord } from '../../support/record-builders';
@@ -30,7 +30,14 @@ test('orders overdue cards before new ones', async () => {
   const overdueCard = { ...CARDS[1], ...scheduleCard(CARDS[1], 'good', TEST_START_MS - 9 * DAY_MS) };
   const { store } = await createTestServices({ records: { decks: [DECK], cards: [CARDS[0], overdueCard] } });
 
-  expect(selectDueCards(store.getState(), null, TEST_DATE)).toEqual([overdueCard, CARDS[0]]);
+  expect(selectReviewCards(store.getState(), null, TEST_DATE)).toEqual([overdueCard, CARDS[0]]);
+});
+
+test('reviews a whole deck early when none of its cards is due', async () => {
+  const cards = CARDS.map((card) => ({ ...card, ...scheduleCard(card, 'easy', TEST_START_MS) }));
+  const { store } = await createTestServices({ records: { decks: [DECK], cards } });
+
+  expect(selectReviewCards(store.getState(), DECK.id, TEST_DATE)).toEqual(cards);
 });
 
 test('deleting a deck deletes its cards and no others', async () => {

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { AttemptView } from '@/components/quiz/AttemptView';
+import { DeleteAttemptButton } from '@/components/quiz/DeleteAttemptButton';
 import { DetailHeader } from '@/components/ui/DetailHeader';
 import { Screen } from '@/components/ui/Screen';
 import { useRecord } from '@/hooks/useRecord';
@@ -13,7 +14,10 @@ export default function AttemptRoute(): ReactElement {
   const attempt = useRecord('quizAttempts', id);
   return (
     <Screen>
-      <DetailHeader title={t('ai.quiz.result')} />
+      <DetailHeader
+        title={t('ai.quiz.result')}
+        action={attempt?.deletedAt === null && <DeleteAttemptButton attemptId={id} />}
+      />
       <AttemptView attempt={attempt} />
     </Screen>
   );
