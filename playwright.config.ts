@@ -32,5 +32,9 @@ export default defineConfig<{ variant: Variant }>({
     screenshot: 'only-on-failure',
     launchOptions: getChromiumOptions(),
   },
-  projects: [{ name: 'e2e', testDir: 'test/e2e' }, ...screenshotProjects],
+  projects: [
+    { name: 'e2e', testDir: 'test/e2e' },
+    ...screenshotProjects,
+    { name: 'benchmark', testDir: 'benchmarks', timeout: 1_200_000 },
+  ],
 });
