@@ -7,6 +7,7 @@ import { LONGEST_NAMES } from '../support/browser/variant';
 import { buildExam } from '../support/exam-builders';
 
 const mockExams = [
+  buildExam({ 'tyt-math': [29, 4] }, { date: '2027-01-05' }),
   buildExam({ 'ayt-math': [18, 5], 'ayt-science': [21, 7] }, { date: '2026-12-26' }),
   ...[14, 19, 17, 24, 27].map((correct, weekIndex) =>
     buildExam(
@@ -40,6 +41,10 @@ test('form, detail and trend', async ({ variant, t, createAccount, openDevice, c
   await fillCounts(page, [30, 8, 14, 4, 33, 3, 15, 4]);
   await page.getByLabel(t('mockExams.form.name')).fill(variant.hasLongNames ? LONGEST_NAMES.topic : 'Türkiye Geneli 6');
   await captureScreen('mock-exams-form');
+
+  await page.getByRole('radio', { name: 'YDT' }).click();
+  await captureScreen('mock-exams-type-change');
+  await page.getByRole('button', { name: t('common.discard.cancel') }).click();
 
   await page.getByRole('button', { name: t('common.save') }).click();
   await expect(page.getByText(t('mockExams.detail.tests'))).toBeVisible();

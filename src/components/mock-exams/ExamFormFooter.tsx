@@ -8,15 +8,14 @@ import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { Text } from '@/components/ui/Text';
 import type { ExamForm } from '@/hooks/mock-exams/useExamForm';
 import { useTranslator } from '@/hooks/useTranslator';
-import type { ExamType } from '@/lib/mock-exams/exam-formats';
 import { getExamNet } from '@/lib/mock-exams/exam-results';
 import { parseTestInput } from '@/services/mock-exams/exam-schema';
 import { SPACE } from '@/theme/metrics';
 
-type Props = { form: ExamForm; examType: ExamType };
+type Props = { form: ExamForm };
 
 /** The total net of what was typed so far and the Save button, kept above the keyboard. */
-export function ExamFormFooter({ form: { control, tests, submitForm }, examType }: Props): ReactElement {
+export function ExamFormFooter({ form: { control, examType, tests, submitForm } }: Props): ReactElement {
   const { t, formatNumber } = useTranslator();
   const inputs = useWatch({ control, name: 'tests' });
   const sections = tests.flatMap((test) => parseTestInput(t, test, inputs[test.sectionKey])?.data ?? []);

@@ -31,7 +31,7 @@ export function MockExamDetail({ exam, previousExam }: ExamComparison): ReactEle
           ? t('mockExams.detail.comparedWith', {
               exam: joinDetails([getExamTitle(t, previousExam), formatDay(previousExam.date, today)]),
             })
-          : t('mockExams.detail.firstExam', { examType: exam.examType })}
+          : t('mockExams.detail.firstExam')}
       </Text>
     </>
   );

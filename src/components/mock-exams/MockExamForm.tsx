@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { StudyDateField } from '@/components/questions/StudyDateField';
 import { Card } from '@/components/ui/Card';
@@ -6,9 +6,7 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { ScreenScroll } from '@/components/ui/ScreenScroll';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useExamForm } from '@/hooks/mock-exams/useExamForm';
-import { useProfile } from '@/hooks/useProfile';
 import { useTranslator } from '@/hooks/useTranslator';
-import { EXAM_TYPES_BY_TRACK, type ExamType } from '@/lib/mock-exams/exam-formats';
 import type { ExamResult } from '@/lib/mock-exams/exam-results';
 
 import { ExamFormFooter } from './ExamFormFooter';
@@ -19,22 +17,21 @@ type Props = { exam?: ExamResult; onSaved: (examId: string) => void };
 /** Edits `exam`, whose type is fixed, or adds an exam of one of the track's types. */
 export function MockExamForm({ exam, onSaved }: Props): ReactElement {
   const { t } = useTranslator();
-  const examTypes = EXAM_TYPES_BY_TRACK[useProfile().examTrack];
-  const [examType, setExamType] = useState<ExamType>(exam?.examType ?? examTypes[0] ?? 'TYT');
-  const form = useExamForm({ exam, examType, onSaved });
+  const form = useExamForm({ exam, onSaved });
+  const { examTypes, examType, changeExamType } = form;
 
   return (
     <>
       <ScreenScroll>
-        {!exam && examTypes.length > 1 && (
+        {examTypes.length > 1 && (
           <SegmentedControl
             label={t('mockExams.examType')}
             options={examTypes.map((type) => ({ value: type, label: type }))}
             value={examType}
-            onChange={setExamType}
+            onChange={changeExamType}
           />
         )}
-        <TestInputsCard form={form} examType={examType} />
+        <TestInputsCard form={form} />
         <Card>
           <StudyDateField control={form.control} name="date" />
           <FormTextField
@@ -48,7 +45,7 @@ export function MockExamForm({ exam, onSaved }: Props): ReactElement {
           />
         </Card>
       </ScreenScroll>
-      <ExamFormFooter form={form} examType={examType} />
+      <ExamFormFooter form={form} />
     </>
   );
 }

@@ -6,7 +6,7 @@ import { ChipRow } from '@/components/ui/ChipRow';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useTranslator } from '@/hooks/useTranslator';
 import { EXAM_TESTS, EXAM_TYPES_BY_TRACK, type ExamType } from '@/lib/mock-exams/exam-formats';
-import { narrowToTest, type ExamResult } from '@/lib/mock-exams/exam-results';
+import { getSingleSection, narrowToTest, type ExamResult } from '@/lib/mock-exams/exam-results';
 import { getNetTrend } from '@/lib/mock-exams/net-trend';
 import { compareNewestFirst } from '@/lib/questions/record-order';
 
@@ -25,8 +25,9 @@ export function MockExamTrend({ exams }: Props): ReactElement | null {
   const examType = examTypes.find((type) => type === selectedType) ?? [...exams].sort(compareNewestFirst)[0]?.examType;
   const examsOfType = exams.filter((exam) => exam.examType === examType);
   const tests = EXAM_TESTS.filter((test) => examsOfType.some((exam) => narrowToTest(exam, test.sectionKey)));
-  const sectionKey = tests.find((test) => test.sectionKey === selectedKey)?.sectionKey;
-  const trend = getNetTrend(examsOfType, sectionKey);
+  const hasTotal = examsOfType.some((exam) => !getSingleSection(exam));
+  const shownTest = tests.find((test) => test.sectionKey === selectedKey) ?? (hasTotal ? undefined : tests[0]);
+  const trend = getNetTrend(examsOfType, shownTest?.sectionKey);
   if (!examType || !trend) return null;
 
   return (
@@ -39,19 +40,21 @@ export function MockExamTrend({ exams }: Props): ReactElement | null {
           onChange={setSelectedType}
         />
       )}
-      <NetTrendSummary examType={examType} trend={trend} />
+      <NetTrendSummary examType={examType} test={shownTest} trend={trend} />
       {tests.length > 1 && (
         <ChipRow>
-          <Chip
-            label={t('mockExams.trend.total')}
-            isSelected={sectionKey === undefined}
-            onPress={() => setSelectedKey(undefined)}
-          />
+          {hasTotal && (
+            <Chip
+              label={t('mockExams.trend.total')}
+              isSelected={!shownTest}
+              onPress={() => setSelectedKey(undefined)}
+            />
+          )}
           {tests.map((test) => (
             <Chip
               key={test.sectionKey}
               label={t(`mockExams.tests.${test.name}`)}
-              isSelected={test.sectionKey === sectionKey}
+              isSelected={test === shownTest}
               onPress={() => setSelectedKey(test.sectionKey)}
             />
           ))}

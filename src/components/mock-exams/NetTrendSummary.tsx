@@ -7,14 +7,16 @@ import { StatTile } from '@/components/ui/StatTile';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
-import type { ExamType } from '@/lib/mock-exams/exam-formats';
+import { joinDetails } from '@/lib/join-details';
+import type { ExamTest, ExamType } from '@/lib/mock-exams/exam-formats';
 import type { NetTrend } from '@/lib/mock-exams/net-trend';
 
 import { NetChangeTag } from './NetChangeTag';
 
-type Props = { examType: ExamType; trend: NetTrend };
+/** `test` is undefined for the trend of the total. */
+type Props = { examType: ExamType; test: ExamTest | undefined; trend: NetTrend };
 
-export function NetTrendSummary({ examType, trend }: Props): ReactElement {
+export function NetTrendSummary({ examType, test, trend }: Props): ReactElement {
   const { t, formatDate, formatNumber } = useTranslator();
   const { gradients } = useTheme();
   const points = trend.points.map(({ date, net }) => ({ label: formatDate(date, 'dayMonth'), value: net }));
@@ -25,7 +27,7 @@ export function NetTrendSummary({ examType, trend }: Props): ReactElement {
       <Row>
         <View style={styles.headline}>
           <Text variant="caption" color="textSubdued">
-            {t('mockExams.trend.latest', { examType })}
+            {joinDetails([t('mockExams.trend.latest', { examType }), test && t(`mockExams.tests.${test.name}`)])}
           </Text>
           <Text variant="title">{t('questions.netValue', { net: trend.latestNet })}</Text>
         </View>

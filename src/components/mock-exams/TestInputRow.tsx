@@ -8,16 +8,16 @@ import { Text } from '@/components/ui/Text';
 import type { ExamForm } from '@/hooks/mock-exams/useExamForm';
 import { useTranslator } from '@/hooks/useTranslator';
 import { joinDetails } from '@/lib/join-details';
-import type { ExamTest, ExamType } from '@/lib/mock-exams/exam-formats';
+import type { ExamTest } from '@/lib/mock-exams/exam-formats';
 import { getExamNet } from '@/lib/mock-exams/exam-results';
 import { parseTestInput } from '@/services/mock-exams/exam-schema';
 import { SPACE } from '@/theme/metrics';
 
 import { AnswerCountInput } from './AnswerCountInput';
 
-type Props = { form: ExamForm; examType: ExamType; test: ExamTest; nextTest: ExamTest | undefined };
+type Props = { form: ExamForm; test: ExamTest; nextTest: ExamTest | undefined };
 
-export function TestInputRow({ form: { control, setFocus }, examType, test, nextTest }: Props): ReactElement {
+export function TestInputRow({ form: { control, examType, setFocus }, test, nextTest }: Props): ReactElement {
   const { t } = useTranslator();
   const { sectionKey } = test;
   const section = parseTestInput(t, test, useWatch({ control, name: `tests.${sectionKey}` }))?.data;

@@ -6,7 +6,6 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import type { ExamForm } from '@/hooks/mock-exams/useExamForm';
 import { useTranslator } from '@/hooks/useTranslator';
-import type { ExamType } from '@/lib/mock-exams/exam-formats';
 import { SPACE } from '@/theme/metrics';
 
 import { ANSWER_INPUT_WIDTH } from './AnswerCountInput';
@@ -17,9 +16,9 @@ const COLUMNS = [
   { outcome: 'wrong', color: 'danger' },
 ] as const;
 
-type Props = { form: ExamForm; examType: ExamType };
+type Props = { form: ExamForm };
 
-export function TestInputsCard({ form, examType }: Props): ReactElement {
+export function TestInputsCard({ form }: Props): ReactElement {
   const { t } = useTranslator();
   const { tests } = form;
 
@@ -44,13 +43,7 @@ export function TestInputsCard({ form, examType }: Props): ReactElement {
         ))}
       </Row>
       {tests.map((test, testIndex) => (
-        <TestInputRow
-          key={test.sectionKey}
-          form={form}
-          examType={examType}
-          test={test}
-          nextTest={tests[testIndex + 1]}
-        />
+        <TestInputRow key={test.sectionKey} form={form} test={test} nextTest={tests[testIndex + 1]} />
       ))}
     </Card>
   );

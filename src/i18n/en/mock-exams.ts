@@ -1,7 +1,7 @@
 export const mockExams = {
   title: 'Mock exams',
   add: 'Add exam',
-  untitled: '%{examType} mock exam',
+  untitled: '%{name} mock exam',
   examType: 'Exam type',
   allExams: 'All exams',
   examCount: { one: '%{count} exam', other: '%{count} exams' },
@@ -35,7 +35,7 @@ export const mockExams = {
     title: 'Mock exam',
     tests: 'Net by test',
     comparedWith: 'Compared with: %{exam}',
-    firstExam: 'The first %{examType}. The next one is compared with it.',
+    firstExam: 'The first exam of its kind. The next one is compared with it.',
     delete: 'Delete exam',
     deleted: 'Mock exam deleted',
   },
@@ -47,5 +47,6 @@ export const mockExams = {
     hint: 'Leave a test empty if you didn’t take it.',
     tooManyAnswers: 'Correct and wrong together can’t be more than %{max}.',
     testRequired: 'Enter the result of at least one test.',
+    typeChange: 'Each exam type is saved on its own. Save the %{examType} results first to keep them.',
   },
 };

@@ -4,7 +4,7 @@ import type { Translation } from '../string-types';
 export const mockExams: Translation<typeof english> = {
   title: 'Denemeler',
   add: 'Deneme ekle',
-  untitled: '%{examType} denemesi',
+  untitled: '%{name} denemesi',
   examType: 'Sınav türü',
   allExams: 'Tüm denemeler',
   examCount: '%{count} deneme',
@@ -38,7 +38,7 @@ export const mockExams: Translation<typeof english> = {
     title: 'Deneme',
     tests: 'Testlere göre net',
     comparedWith: 'Önceki deneme: %{exam}',
-    firstExam: 'İlk %{examType} denemesi. Sonraki bununla karşılaştırılacak.',
+    firstExam: 'Bu türdeki ilk deneme. Sonraki bununla karşılaştırılacak.',
     delete: 'Denemeyi sil',
     deleted: 'Deneme silindi',
   },
@@ -50,5 +50,6 @@ export const mockExams: Translation<typeof english> = {
     hint: 'Çözmediğin testi boş bırakabilirsin.',
     tooManyAnswers: 'Doğru ve yanlış toplamı en fazla %{max} olabilir.',
     testRequired: 'En az bir testin sonucunu gir.',
+    typeChange: 'Her sınav türü ayrı kaydedilir. Girdiğin %{examType} sonuçlarını kaybetmemek için önce kaydet.',
   },
 };

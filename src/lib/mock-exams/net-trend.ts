@@ -1,7 +1,7 @@
 import type { LocalDate } from '@/lib/local-date';
 import { compareNewestFirst } from '@/lib/questions/record-order';
 
-import { getExamNet, getNetChange, narrowToTest, type ExamResult } from './exam-results';
+import { getExamNet, getNetChange, toComparableExam, type ExamResult } from './exam-results';
 
 export type NetTrend = {
   /** Oldest first. */
@@ -14,12 +14,10 @@ export type NetTrend = {
 
 /**
  * Returns the trend of `exams`, which share a type: of the total, or of the test `sectionKey`.
- * An exam without that test is skipped; null if none remains.
+ * An exam that is not comparable on it is skipped; null if none remains.
  */
 export function getNetTrend(exams: readonly ExamResult[], sectionKey?: string): NetTrend | null {
-  const sortedExams = exams
-    .flatMap((exam) => (sectionKey === undefined ? exam : (narrowToTest(exam, sectionKey) ?? [])))
-    .sort(compareNewestFirst);
+  const sortedExams = exams.flatMap((exam) => toComparableExam(exam, sectionKey) ?? []).sort(compareNewestFirst);
   const [latestExam, previousExam] = sortedExams;
   if (!latestExam) return null;
 

@@ -14,7 +14,7 @@ export type TestInput = { correct: string; wrong: string };
 
 const EMPTY_TEST_INPUT: TestInput = { correct: '', wrong: '' };
 
-/** `tests` is keyed by `sectionKey`, so that it keeps what was typed under another exam type. */
+/** `tests` is keyed by `sectionKey`. */
 export type ExamInput = { title: string; date: LocalDate; tests: Record<string, TestInput> };
 
 export type ExamValues = Pick<MockExam, 'title' | 'date' | 'sections'>;

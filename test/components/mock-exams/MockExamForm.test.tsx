@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { selectRecords } from '@/services/storage/record-selectors';
 
 import { buildExam } from '../../support/exam-builders';
+import { pressButton } from '../../support/press-button';
 import { renderApp } from '../../support/render-app';
 
 test('TYT with 30 correct and 8 wrong is saved with a net of 28', async () => {
@@ -58,4 +59,27 @@ test('an edit after a change of field keeps every stored test', async () => {
   fireEvent.press(screen.getByText('Save'));
 
   expect(await screen.findByText('45 net')).toBeOnTheScreen();
+});
+
+describe('a change of exam type after counts were typed', () => {
+  beforeEach(async () => {
+    await renderApp('/student/mock-exams/new');
+    fireEvent.changeText(await screen.findByLabelText('Name (optional)'), 'January');
+    fireEvent.changeText(screen.getByLabelText('Turkish: Correct'), '30');
+    await screen.findByText('30 net · 10 blank');
+    fireEvent.press(screen.getByRole('radio', { name: 'AYT' }));
+  });
+
+  test('keeps the counts when it is cancelled', async () => {
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Turkish: Correct')).toHaveDisplayValue('30');
+  });
+
+  test('keeps the name when the counts are discarded', async () => {
+    await pressButton('Discard');
+
+    expect(screen.getByLabelText('Mathematics: Correct')).toHaveDisplayValue('');
+    expect(screen.getByLabelText('Name (optional)')).toHaveDisplayValue('January');
+  });
 });

@@ -37,3 +37,24 @@ test('orders two exams of one day by creation time', () => {
 
   expect(listExamComparisons([morningExam, eveningExam])[0]).toEqual({ exam: eveningExam, previousExam: morningExam });
 });
+
+describe('with a single-test exam between two exams of several tests', () => {
+  const firstExam = buildExam({ 'tyt-turkish': [30, 0], 'tyt-math': [20, 0] }, { date: '2026-12-01' });
+  const mathExam = buildExam({ 'tyt-math': [24, 0] }, { date: '2026-12-03' });
+  const lastExam = buildExam({ 'tyt-turkish': [31, 0], 'tyt-math': [22, 0] }, { date: '2026-12-08' });
+  const [lastComparison, mathComparison] = listExamComparisons([firstExam, mathExam, lastExam]);
+
+  test('the single-test exam is compared on its own test', () => {
+    expect(getNetChange(mathExam, mathComparison?.previousExam)).toBe(4);
+  });
+
+  test('the next total is compared with the previous total', () => {
+    expect(getNetChange(lastExam, lastComparison?.previousExam)).toBe(3);
+  });
+});
+
+test('single-test exams of different tests are not compared', () => {
+  const exams = [buildExam({ 'tyt-math': [24, 0] }), buildExam({ 'tyt-science': [12, 0] }, { date: '2026-12-01' })];
+
+  expect(listExamComparisons(exams)[0]?.previousExam).toBeUndefined();
+});
