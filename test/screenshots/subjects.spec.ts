@@ -16,6 +16,9 @@ test('subjects list', async ({ t, getSeededAccount, openDevice, captureScreen })
   await expect(page.getByText(t('subjects.curriculumProgress'))).toBeVisible();
   await captureScreen('subjects-list');
 
+  await page.getByRole('radio', { name: t('subjects.filters.needsWork') }).click();
+  await captureScreen('subjects-needs-work');
+
   await page.getByRole('button', { name: t('subjects.addSubject'), exact: true }).click();
   await captureScreen('subjects-form');
 

@@ -10,12 +10,13 @@ type Props = { counts: QuestionCounts };
 
 export function AccuracyTag({ counts }: Props): ReactElement {
   const label = useTranslator().formatPercent(getAccuracy(counts));
-  if (counts.solved === 0)
+  if (counts.solved === 0) {
     return (
       <Text variant="caption" color="textSubdued">
         {label}
       </Text>
     );
+  }
   if (needsWork(counts)) return <Tag label={label} color="danger" icon="alert-circle" />;
   return <Tag label={label} color={hasLowAccuracy(counts) ? 'textSubdued' : 'success'} />;
 }

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
@@ -11,7 +12,6 @@ import { useTopicNameForm } from '@/hooks/subjects/useTopicNameForm';
 import { useHaptics } from '@/hooks/useHaptics';
 import { useServices } from '@/hooks/useServices';
 import { useTranslator } from '@/hooks/useTranslator';
-import { Row } from '@/components/ui/Row';
 import { createTopic } from '@/services/study/subject-actions';
 
 /** Keeps the sheet short enough to stay above the keyboard. */

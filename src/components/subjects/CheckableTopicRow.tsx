@@ -1,21 +1,21 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Row } from '@/components/ui/Row';
 import { Touchable } from '@/components/ui/Touchable';
 import { useHaptics } from '@/hooks/useHaptics';
 import { useServices } from '@/hooks/useServices';
 import { useTranslator } from '@/hooks/useTranslator';
 import type { TopicProgress } from '@/lib/subjects/topic-progress';
-import { Row } from '@/components/ui/Row';
 import { SIZES, SPACE } from '@/theme/metrics';
 
-import { TopicStatusRow } from './TopicStatusRow';
 import { TopicStatusIcon } from './TopicStatusIcon';
+import { TopicStatusRow } from './TopicStatusRow';
 
-type Props = { progress: TopicProgress; onPress: () => void };
+type Props = { progress: TopicProgress; onOpen: (topicId: string) => void };
 
 /** A `TopicStatusRow` whose status icon marks the topic done in one tap. */
-export function CheckableTopicRow({ progress, onPress }: Props): ReactElement {
+export function CheckableTopicRow({ progress, onOpen }: Props): ReactElement {
   const { records } = useServices();
   const { t } = useTranslator();
   const playHaptic = useHaptics();
@@ -39,7 +39,7 @@ export function CheckableTopicRow({ progress, onPress }: Props): ReactElement {
         <TopicStatusIcon status={status} />
       </Touchable>
       <View style={styles.content}>
-        <TopicStatusRow progress={progress} onPress={onPress} />
+        <TopicStatusRow progress={progress} onPress={() => onOpen(topic.id)} />
       </View>
     </Row>
   );

@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { ProgressRing } from '@/components/ui/charts/ProgressRing';
 import { HeroCard } from '@/components/ui/HeroCard';
+import { Row } from '@/components/ui/Row';
 import { StatTile } from '@/components/ui/StatTile';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
 import { countTopics, type SubjectProgress } from '@/lib/subjects/topic-progress';
-import { Row } from '@/components/ui/Row';
 import { SPACE } from '@/theme/metrics';
 
 type Props = { subjects: readonly SubjectProgress[] };

@@ -1,20 +1,17 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { filterTopics, type SubjectProgress, type TopicFilter } from '@/lib/subjects/topic-progress';
+import type { SubjectProgress } from '@/lib/subjects/topic-progress';
 import { SPACE } from '@/theme/metrics';
 
 import { SubjectRow } from './SubjectRow';
-import { TopicStatusRow } from './TopicStatusRow';
-import { TopicStatusIcon } from './TopicStatusIcon';
 
-type Props = { progress: SubjectProgress; filter: TopicFilter };
+type Props = { progress: SubjectProgress; isInitiallyExpanded: boolean; children: ReactNode };
 
-/** Starts expanded when `filter` narrows its topics. */
-export function ExpandableSubject({ progress, filter }: Props): ReactElement {
-  const [isExpanded, setIsExpanded] = useState(filter !== 'all');
+export function ExpandableSubject({ progress, isInitiallyExpanded, children }: Props): ReactElement {
+  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
 
   return (
     <View>
@@ -24,17 +21,7 @@ export function ExpandableSubject({ progress, filter }: Props): ReactElement {
         </View>
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="textSubdued" />
       </Touchable>
-      {isExpanded && (
-        <View style={styles.topics}>
-          {filterTopics(progress.topics, filter).map((topicProgress) => (
-            <TopicStatusRow
-              key={topicProgress.topic.id}
-              progress={topicProgress}
-              leading={<TopicStatusIcon status={topicProgress.status} />}
-            />
-          ))}
-        </View>
-      )}
+      {isExpanded && <View style={styles.topics}>{children}</View>}
     </View>
   );
 }

@@ -4,8 +4,8 @@ import { AccessibilityInfo } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
-import { useTranslator } from '@/hooks/useTranslator';
 import { Row } from '@/components/ui/Row';
+import { useTranslator } from '@/hooks/useTranslator';
 
 type Props = { index: number; itemCount: number; onMove: (targetIndex: number) => void };
 

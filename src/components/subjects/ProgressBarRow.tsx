@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { LinearProgress } from '@/components/ui/charts/LinearProgress';
 import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
-import { Text } from '@/components/ui/Text';
 import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/theme/metrics';
 import type { ThemeColor } from '@/theme/themes';
 

@@ -7,9 +7,9 @@ import Sortable from 'react-native-sortables';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
 import { useHaptics } from '@/hooks/useHaptics';
 import { createStylesHook } from '@/hooks/useStyles';
-import { Row } from '@/components/ui/Row';
 import { RADII, SIZES, SPACE } from '@/theme/metrics';
 
 type Props<Item> = {

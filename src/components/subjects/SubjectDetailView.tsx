@@ -45,13 +45,13 @@ export function SubjectDetailView({ progress }: Props): ReactElement {
   const openTopic = topics.find(({ topic }) => topic.id === openTopicId);
 
   function renderTopic(topicProgress: TopicProgress): ReactElement {
-    const { id } = topicProgress.topic;
-    return <CheckableTopicRow key={id} progress={topicProgress} onPress={() => setOpenTopicId(id)} />;
+    return <CheckableTopicRow key={topicProgress.topic.id} progress={topicProgress} onOpen={setOpenTopicId} />;
   }
 
   function renderTopicList(): ReactElement {
-    if (topics.length === 0)
+    if (topics.length === 0) {
       return <MascotMessage title={t('subjects.topic.emptyTitle')} message={t('subjects.topic.emptyMessage')} />;
+    }
     if (visibleTopics.length === 0) return <NoMatchingTopics filter={filter} onClearFilter={() => setFilter('all')} />;
     if (filter !== 'all') return <ListCard>{visibleTopics.map(renderTopic)}</ListCard>;
     return (
@@ -83,14 +83,7 @@ export function SubjectDetailView({ progress }: Props): ReactElement {
         />
       </ScreenFooter>
       {isAddingTopics && <AddTopicsSheet subjectId={subject.id} onClose={() => setIsAddingTopics(false)} />}
-      {openTopic && (
-        <TopicSheet
-          progress={openTopic}
-          index={topics.indexOf(openTopic)}
-          topicCount={topics.length}
-          onClose={() => setOpenTopicId(null)}
-        />
-      )}
+      {openTopic && <TopicSheet progress={openTopic} onClose={() => setOpenTopicId(null)} />}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useAnimatedRef } from 'react-native-reanimated';
 
@@ -12,11 +12,16 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useSubjectProgress } from '@/hooks/subjects/useSubjectProgress';
 import { useServices } from '@/hooks/useServices';
 import { useTranslator } from '@/hooks/useTranslator';
+import type { TopicFilter } from '@/lib/subjects/topic-progress';
 import { moveSubject } from '@/services/study/subject-actions';
 
+import { CheckableTopicRow } from './CheckableTopicRow';
 import { CurriculumHero } from './CurriculumHero';
+import { FilteredSubjectList } from './FilteredSubjectList';
 import { SortableCard } from './SortableCard';
 import { SubjectRow } from './SubjectRow';
+import { TopicFilterChips } from './TopicFilterChips';
+import { TopicSheet } from './TopicSheet';
 
 function openStarterList(): void {
   router.navigate('/student/starter-list');
@@ -27,6 +32,38 @@ export function SubjectListView(): ReactElement {
   const { t } = useTranslator();
   const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
   const subjects = useSubjectProgress();
+  const [filter, setFilter] = useState<TopicFilter>('all');
+  const [openTopicId, setOpenTopicId] = useState<string | null>(null);
+  const allTopics = subjects.flatMap(({ topics }) => topics);
+  const openTopic = allTopics.find(({ topic }) => topic.id === openTopicId);
+
+  function renderSubjectList(): ReactElement {
+    if (filter !== 'all') {
+      return (
+        <FilteredSubjectList
+          subjects={subjects}
+          filter={filter}
+          onClearFilter={() => setFilter('all')}
+          renderTopic={(progress) => (
+            <CheckableTopicRow key={progress.topic.id} progress={progress} onOpen={setOpenTopicId} />
+          )}
+        />
+      );
+    }
+    return (
+      <SortableCard
+        items={subjects}
+        scrollRef={scrollRef}
+        getId={({ subject }) => subject.id}
+        renderItem={(progress) => (
+          <Touchable onPress={() => router.navigate(`/student/subject/${progress.subject.id}`)}>
+            <SubjectRow progress={progress} />
+          </Touchable>
+        )}
+        onMove={(subjectId, targetIndex) => moveSubject(services, subjectId, targetIndex)}
+      />
+    );
+  }
 
   return (
     <ScreenScroll ref={scrollRef} isRefreshable>
@@ -39,17 +76,8 @@ export function SubjectListView(): ReactElement {
       ) : (
         <>
           <CurriculumHero subjects={subjects} />
-          <SortableCard
-            items={subjects}
-            scrollRef={scrollRef}
-            getId={({ subject }) => subject.id}
-            renderItem={(progress) => (
-              <Touchable onPress={() => router.navigate(`/student/subject/${progress.subject.id}`)}>
-                <SubjectRow progress={progress} />
-              </Touchable>
-            )}
-            onMove={(subjectId, targetIndex) => moveSubject(services, subjectId, targetIndex)}
-          />
+          {allTopics.length > 0 && <TopicFilterChips filter={filter} onChange={setFilter} />}
+          {renderSubjectList()}
           <ListCard>
             <ListRow
               title={t('subjects.starter.title')}
@@ -60,6 +88,7 @@ export function SubjectListView(): ReactElement {
           </ListCard>
         </>
       )}
+      {openTopic && <TopicSheet progress={openTopic} onClose={() => setOpenTopicId(null)} />}
     </ScreenScroll>
   );
 }

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { ProgressRing } from '@/components/ui/charts/ProgressRing';
 import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
 import type { StudyTotals } from '@/lib/study-totals';
 import { toSubjectIcon } from '@/lib/subject-style';
 import { countTopics, type SubjectProgress } from '@/lib/subjects/topic-progress';
-import { Row } from '@/components/ui/Row';
 import { SPACE } from '@/theme/metrics';
 import { getSubjectColor } from '@/theme/themes';
 

@@ -3,14 +3,15 @@ import { StyleSheet } from 'react-native';
 
 import { EntrySheet } from '@/components/questions/EntrySheet';
 import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Row';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
+import { useStudyCatalog } from '@/hooks/study/useStudyCatalog';
 import { useConfirmDelete } from '@/hooks/subjects/useConfirmDelete';
 import { useStartFocus } from '@/hooks/timer/useStartFocus';
 import { useServices } from '@/hooks/useServices';
 import { useTranslator } from '@/hooks/useTranslator';
 import type { TopicProgress } from '@/lib/subjects/topic-progress';
-import { Row } from '@/components/ui/Row';
 import { moveTopic } from '@/services/study/subject-actions';
 
 import { ItemActions } from './ItemActions';
@@ -20,15 +21,16 @@ import { TotalsTiles } from './TotalsTiles';
 const STARTED_STATUSES = ['in_progress', 'done'] as const;
 const ALL_STATUSES = ['not_started', ...STARTED_STATUSES] as const;
 
-type Props = { progress: TopicProgress; index: number; topicCount: number; onClose: () => void };
+type Props = { progress: TopicProgress; onClose: () => void };
 
-export function TopicSheet({ progress, index, topicCount, onClose }: Props): ReactElement {
+export function TopicSheet({ progress, onClose }: Props): ReactElement {
   const services = useServices();
   const { t } = useTranslator();
   const startFocus = useStartFocus();
   const confirmDelete = useConfirmDelete();
   const [openForm, setOpenForm] = useState<'entry' | 'rename' | null>(null);
   const { topic, status, hasActivity, totals } = progress;
+  const siblingTopics = useStudyCatalog().topicsBySubjectId.get(topic.subjectId) ?? [];
   const target = { subjectId: topic.subjectId, topicId: topic.id };
   // A topic with a session or an entry never shows as not started.
   const statuses = hasActivity ? STARTED_STATUSES : ALL_STATUSES;
@@ -66,8 +68,8 @@ export function TopicSheet({ progress, index, topicCount, onClose }: Props): Rea
       <ItemActions
         editLabel={t('subjects.topic.rename')}
         deleteLabel={t('subjects.topic.delete')}
-        index={index}
-        itemCount={topicCount}
+        index={siblingTopics.findIndex(({ id }) => id === topic.id)}
+        itemCount={siblingTopics.length}
         onEdit={() => setOpenForm('rename')}
         onMove={(targetIndex) => moveTopic(services, topic, targetIndex)}
         onDelete={() => {

@@ -129,6 +129,7 @@ export const subjects = {
     YKS: { one: '%{count} day to YKS', other: '%{count} days to YKS' },
     LGS: { one: '%{count} day to LGS', other: '%{count} days to LGS' },
     unnamed: { one: '%{count} day to your exam', other: '%{count} days to your exam' },
+    editHint: 'Change the exam date',
     examDay: 'Exam day. Good luck!',
   },
 };

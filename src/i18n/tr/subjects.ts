@@ -127,6 +127,7 @@ export const subjects: Translation<typeof english> = {
     YKS: 'YKS’ye %{count} gün',
     LGS: 'LGS’ye %{count} gün',
     unnamed: 'Sınava %{count} gün',
+    editHint: 'Sınav tarihini değiştir',
     examDay: 'Sınav bugün. Başarılar!',
   },
 };

@@ -42,3 +42,30 @@ test.each([
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   expect(screen.getByLabelText('Subject name')).toHaveProp('value', name);
 });
+
+describe('the "Needs work" filter', () => {
+  const physics = buildRecord('subjects', { name: 'Physics', order: 1 });
+  const optics = buildRecord('topics', { name: 'Optics', subjectId: physics.id });
+  const probability = buildRecord('topics', { name: 'Probability' });
+  const questionEntries = [optics, probability].map(({ id, subjectId }) =>
+    buildRecord('questionEntries', { subjectId, topicId: id, solved: 20, correct: 11 }),
+  );
+
+  beforeEach(async () => {
+    const topics = [optics, probability, buildRecord('topics', { name: 'Limits' })];
+    await renderApp('/student/subjects', { records: { subjects: [TEST_SUBJECT, physics], topics, questionEntries } });
+    fireEvent.press(await screen.findByRole('radio', { name: 'Needs work' }));
+  });
+
+  test('lists the matching topics of every subject', () => {
+    const topicNames = screen.getAllByText(/Optics|Probability|Limits/).map(({ props }) => props.children);
+
+    expect(topicNames).toEqual(['Probability', 'Optics']);
+  });
+
+  test('opens the sheet of a listed topic', async () => {
+    fireEvent.press(screen.getByText('Optics'));
+
+    expect(await screen.findByLabelText('Accuracy: 55%')).toBeOnTheScreen();
+  });
+});
