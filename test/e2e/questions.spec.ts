@@ -2,7 +2,7 @@ import { shiftDate } from '@/lib/local-date';
 
 import { expect, test } from '../support/browser/fixtures';
 import { buildExam } from '../support/exam-builders';
-import { buildGoalDays } from '../support/record-builders';
+import { buildGoalDays, buildRecord, TEST_SUBJECT } from '../support/record-builders';
 
 test('a new student counts answers, undoes one and finds them after a restart', async ({
   createAccount,
@@ -55,4 +55,18 @@ test('a student types a mock exam with the return key and sees the change', asyn
   await expect(page.getByText('+4.5')).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(page.getByRole('img', { name: 'Net by exam: 2 Jan: 45; 8 Jan: 52.5' })).toBeVisible();
+});
+
+test('the topics of a subject at the end of the picker open at the top', async ({ createAccount, openDevice }) => {
+  const subjects = Array.from({ length: 20 }, (_, order) =>
+    buildRecord('subjects', { name: `Subject ${order}`, order }),
+  );
+  const topics = Array.from({ length: 30 }, (_, order) => buildRecord('topics', { name: `Topic ${order}`, order }));
+  const records = { subjects: [...subjects, { ...TEST_SUBJECT, order: 20 }], topics };
+  const page = await openDevice(await createAccount({ records }), '/student/questions');
+  await page.getByRole('button', { name: 'Subject and topic' }).click();
+
+  await page.getByRole('button', { name: '30 topics' }).click();
+
+  await expect(page.getByRole('radio', { name: 'No particular topic' })).toBeInViewport();
 });

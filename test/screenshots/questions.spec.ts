@@ -88,3 +88,13 @@ test('School track without a question goal', async ({ t, createAccount, openDevi
   await expect(page.getByText(t('questions.log.emptyTitle'))).toBeVisible();
   await captureScreen('questions-school-empty');
 });
+
+test('subject and topic picker', async ({ t, getSeededAccount, openDevice, captureScreen }) => {
+  const page = await openDevice(await getSeededAccount('student'), '/student/questions');
+
+  await page.getByRole('button', { name: t('picker.label') }).click();
+  await captureScreen('picker-subjects');
+
+  await page.getByRole('dialog').getByText('AYT Matematik').click();
+  await captureScreen('picker-topics');
+});

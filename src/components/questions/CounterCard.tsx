@@ -2,15 +2,17 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { OutcomeButtons } from '@/components/study/OutcomeButtons';
+import { KeepAwake } from '@/components/timer/KeepAwake';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
+import { useCounterActivity } from '@/hooks/questions/useCounterActivity';
 import { useAccountState } from '@/hooks/useAccountState';
 import { useHaptics } from '@/hooks/useHaptics';
 import { useServices } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
 import { useTranslator } from '@/hooks/useTranslator';
-import { ZERO_COUNTS } from '@/lib/question-counts';
+import { ZERO_COUNTS, type AnswerOutcome } from '@/lib/question-counts';
 import type { StudyTarget } from '@/lib/records';
 import { countLiveAnswer, selectActiveEntry, undoLiveAnswer } from '@/services/questions/live-counter';
 import { SPACE } from '@/theme/metrics';
@@ -26,6 +28,12 @@ export function CounterCard({ target, onChangeTarget }: Props): ReactElement {
   const playHaptic = useHaptics();
   const today = useToday();
   const activeEntry = useAccountState((state) => selectActiveEntry(state, target, today));
+  const { isActive, reportTap } = useCounterActivity();
+
+  function countAnswer(outcome: AnswerOutcome): void {
+    countLiveAnswer(services, target, outcome);
+    reportTap();
+  }
 
   function undoAnswer(): void {
     playHaptic('tap');
@@ -46,11 +54,9 @@ export function CounterCard({ target, onChangeTarget }: Props): ReactElement {
         />
       </Row>
       <CounterProgress />
-      <OutcomeButtons
-        counts={activeEntry ?? ZERO_COUNTS}
-        height={92}
-        onCount={(outcome) => countLiveAnswer(services, target, outcome)}
-      />
+      <OutcomeButtons counts={activeEntry ?? ZERO_COUNTS} height={92} onCount={countAnswer} />
+      {/* A question takes longer than the phone's auto-lock delay. */}
+      {isActive && <KeepAwake />}
     </Card>
   );
 }

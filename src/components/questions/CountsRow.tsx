@@ -11,31 +11,39 @@ import { RowFigures } from './RowFigures';
 
 type Props = {
   title: string;
-  /** Replaces `title` for screen readers, which cannot see `leading`. */
-  accessibilityTitle?: string;
+  /** A line between the title and the outcomes. */
+  caption?: string;
   leading: ReactNode;
   counts: QuestionCounts;
+  /** Null on a track without net. */
+  net: number | null;
   onPress: () => void;
 };
 
-/** A row of the log: the outcomes under the title, the solved count and the accuracy at the end. */
-export function CountsRow({ title, accessibilityTitle = title, leading, counts, onPress }: Props): ReactElement {
+/** A row of the log: the outcomes under the title, the solved count, accuracy and net at the end. */
+export function CountsRow({ title, caption, leading, counts, net, onPress }: Props): ReactElement {
   const { t, formatNumber, formatPercent } = useTranslator();
   const outcomeSummary = useOutcomeSummary(counts);
   const accuracyText = formatPercent(getAccuracy(counts));
+  const netText = net !== null && t('questions.netValue', { net });
   const solvedText = t('common.units.questions', { count: counts.solved });
 
   return (
     <ListRow
-      aria-label={joinDetails([accessibilityTitle, solvedText, outcomeSummary, accuracyText])}
+      aria-label={joinDetails([caption, title, solvedText, outcomeSummary, accuracyText, netText])}
       title={title}
-      subtitle={outcomeSummary}
+      subtitle={caption === undefined ? outcomeSummary : `${caption}\n${outcomeSummary}`}
       leading={leading}
       trailing={
         <RowFigures value={formatNumber(counts.solved)}>
           <Text variant="caption" color="textSubdued">
             {accuracyText}
           </Text>
+          {netText !== false && (
+            <Text variant="caption" color="questions">
+              {netText}
+            </Text>
+          )}
         </RowFigures>
       }
       onPress={onPress}

@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { QuestionCountFields } from '@/components/study/QuestionCountFields';
 import { TargetField } from '@/components/study/TargetField';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Row';
 import { SaveButtonRow } from '@/components/ui/SaveButtonRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useEntryForm } from '@/hooks/questions/useEntryForm';
@@ -12,8 +14,8 @@ import { useTranslator } from '@/hooks/useTranslator';
 import type { QuestionEntry, StudyTarget } from '@/lib/records';
 import { SPACE } from '@/theme/metrics';
 
+import { CountShortcuts } from './CountShortcuts';
 import { RecentTargetChips } from './RecentTargetChips';
-import { SolvedShortcuts } from './SolvedShortcuts';
 import { StudyDateField } from './StudyDateField';
 
 type Props = { entry?: QuestionEntry; initialTarget?: StudyTarget; onClose: () => void };
@@ -22,7 +24,7 @@ type Props = { entry?: QuestionEntry; initialTarget?: StudyTarget; onClose: () =
 export function EntrySheet({ entry, initialTarget, onClose }: Props): ReactElement {
   const { t } = useTranslator();
   const deleteWithUndo = useDeleteWithUndo();
-  const { control, isDirty, submitForm } = useEntryForm({ entry, initialTarget, onSaved: onClose });
+  const { control, isDirty, saveAndClose, saveAndReset } = useEntryForm({ entry, initialTarget, onClose });
 
   function deleteEntry(id: string): void {
     onClose();
@@ -53,22 +55,29 @@ export function EntrySheet({ entry, initialTarget, onClose }: Props): ReactEleme
             value={value}
             onChange={onChange}
             errors={formState.errors.counts}
-            solvedShortcuts={
-              <SolvedShortcuts value={value.solved} onChange={(solved) => onChange({ ...value, solved })} />
-            }
+            solvedShortcuts={<CountShortcuts value={value} onChange={onChange} />}
           />
         )}
       />
       <StudyDateField control={control} name="date" />
-      <SaveButtonRow
-        onSave={submitForm}
-        onDelete={entry && (() => deleteEntry(entry.id))}
-        deleteLabel={t('questions.entry.delete')}
-      />
+      {entry ? (
+        <SaveButtonRow
+          onSave={saveAndClose}
+          onDelete={() => deleteEntry(entry.id)}
+          deleteLabel={t('questions.entry.delete')}
+        />
+      ) : (
+        <Row style={styles.buttons}>
+          <Button label={t('questions.entry.addAnother')} icon="add" variant="secondary" onPress={saveAndReset} />
+          <Button label={t('common.save')} onPress={saveAndClose} style={styles.saveButton} />
+        </Row>
+      )}
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
   target: { gap: SPACE.xs },
+  buttons: { flexWrap: 'wrap' },
+  saveButton: { flexGrow: 1 },
 });

@@ -4,7 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { ExamTypeTile } from '@/components/mock-exams/ExamTypeTile';
 import { ListCardItem } from '@/components/ui/ListCardItem';
 import { useTranslator } from '@/hooks/useTranslator';
-import { sumSections } from '@/lib/mock-exams/exam-results';
+import { getExamNet, sumSections } from '@/lib/mock-exams/exam-results';
 import type { LogRecord } from '@/lib/questions/log-items';
 import type { QuestionEntry } from '@/lib/records';
 import { getExamTitle } from '@/services/mock-exams/exam-title';
@@ -24,6 +24,7 @@ export const LogRecordRow = memo(function LogRecordRow({ record, isFirst, isLast
           title={getExamTitle(t, record)}
           leading={<ExamTypeTile examType={record.examType} />}
           counts={sumSections(record.sections)}
+          net={getExamNet(record)}
           onPress={() => router.navigate(`/student/mock-exams/${record.id}`)}
         />
       ) : (

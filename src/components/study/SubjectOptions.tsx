@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ListRow } from '@/components/ui/ListRow';
-import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
 import { useTranslator } from '@/hooks/useTranslator';
 import type { StudyTarget } from '@/lib/records';
@@ -11,6 +10,7 @@ import { matchesQuery } from '@/lib/text-search';
 import { zSubject } from '@/services/api/generated/zod.gen';
 
 import { CreateOption } from './CreateOption';
+import { PickerPage } from './PickerPage';
 import { SubjectTile } from './SubjectTile';
 
 const MAX_RECENT_ITEM_COUNT = 3;
@@ -52,8 +52,11 @@ export function SubjectOptions({
   }
 
   return (
-    <>
-      <SearchField label={t(onCreateSubject ? 'picker.search' : 'common.search')} query={query} onChange={setQuery} />
+    <PickerPage
+      searchLabel={t(onCreateSubject ? 'picker.search' : 'common.search')}
+      query={query}
+      onChangeQuery={setQuery}
+    >
       {isFirstSubject && !isSearching && <Text color="textSubdued">{t('picker.firstSubjectHint')}</Text>}
       {!isSearching && recentItems.length > 0 && (
         <View>
@@ -91,6 +94,6 @@ export function SubjectOptions({
           />
         )}
       </View>
-    </>
+    </PickerPage>
   );
 }

@@ -37,7 +37,7 @@ export function TargetSheet({ target, readOnlyCatalog, onSelect, onClose }: Prop
   }
 
   return (
-    <Sheet title={subject?.name ?? t('picker.placeholder')} isFullHeight onClose={onClose}>
+    <Sheet title={subject?.name ?? t('picker.placeholder')} isFullHeight hasOwnScrollView onClose={onClose}>
       {subject ? (
         <TopicOptions
           topics={catalog.topicsBySubjectId.get(subject.id) ?? []}

@@ -4,13 +4,13 @@ import { View } from 'react-native';
 import { Checkmark } from '@/components/ui/Checkmark';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
-import { SearchField } from '@/components/ui/SearchField';
 import { useTranslator } from '@/hooks/useTranslator';
 import type { TopicSummary } from '@/lib/study-catalog';
 import { matchesQuery } from '@/lib/text-search';
 import { zTopic } from '@/services/api/generated/zod.gen';
 
 import { CreateOption } from './CreateOption';
+import { PickerPage } from './PickerPage';
 
 type Props = {
   topics: readonly TopicSummary[];
@@ -31,12 +31,11 @@ export function TopicOptions({ topics, selectedTopicId, onBack, onSelect, onCrea
       : topics.filter(({ name }) => matchesQuery(name, query));
 
   return (
-    <>
-      <SearchField
-        label={t(onCreateTopic ? 'picker.searchTopic' : 'common.search')}
-        query={query}
-        onChange={setQuery}
-      />
+    <PickerPage
+      searchLabel={t(onCreateTopic ? 'picker.searchTopic' : 'common.search')}
+      query={query}
+      onChangeQuery={setQuery}
+    >
       <View>
         <ListRow
           title={t('picker.allSubjects')}
@@ -66,6 +65,6 @@ export function TopicOptions({ topics, selectedTopicId, onBack, onSelect, onCrea
           />
         )}
       </View>
-    </>
+    </PickerPage>
   );
 }

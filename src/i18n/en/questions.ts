@@ -21,6 +21,8 @@ export const questions = {
   entry: {
     editTitle: 'Edit entry',
     date: 'Date',
+    allCorrect: 'No mistakes',
+    addAnother: 'Add another',
     solvedRequired: 'Enter how many questions you solved.',
     targetRequired: 'Choose a subject for these questions.',
     futureDate: 'Choose today or an earlier day.',

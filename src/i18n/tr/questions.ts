@@ -24,6 +24,8 @@ export const questions: Translation<typeof english> = {
   entry: {
     editTitle: 'Kaydı düzenle',
     date: 'Tarih',
+    allCorrect: 'Hepsi doğru',
+    addAnother: 'Bir tane daha',
     solvedRequired: 'Kaç soru çözdüğünü gir.',
     targetRequired: 'Bu sorular için bir ders seç.',
     futureDate: 'Bugünü ya da daha önceki bir günü seç.',

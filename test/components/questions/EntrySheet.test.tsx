@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { selectRecords } from '@/services/storage/record-selectors';
 
@@ -14,7 +14,7 @@ async function openSheet(buttonText: string, questionEntries = [entry]) {
   });
   fireEvent.press(await screen.findByText(buttonText));
   await screen.findByLabelText('Solved');
-  return { listEntries: () => selectRecords(services.store.getState(), 'questionEntries') };
+  return { services, listEntries: () => selectRecords(services.store.getState(), 'questionEntries') };
 }
 
 test('adds an entry for a past date with the shortcuts', async () => {
@@ -70,4 +70,59 @@ test('undo restores a deleted entry', async () => {
   fireEvent.press(screen.getByText('Undo'));
 
   expect(await screen.findByText('15 correct · 5 wrong')).toBeOnTheScreen();
+});
+
+test('"No mistakes" sets correct to solved', async () => {
+  await openSheet('Add entry', []);
+  await pressButton('Solved +20');
+
+  await pressButton('No mistakes');
+
+  expect(screen.getByLabelText('Correct')).toHaveDisplayValue('20');
+});
+
+test('"Add another" starts an empty entry on the same date', async () => {
+  const { listEntries } = await openSheet('Add entry', []);
+  fireEvent.press(screen.getByLabelText('Date: Today'));
+  fireEvent(screen.getByTestId('date-time-picker'), 'confirm', new Date(2027, 0, 7));
+  await pressButton('Solved +20');
+
+  await pressButton('Add another');
+  await pressButton('Solved +5');
+  await pressButton('Save');
+
+  expect(listEntries()).toMatchObject([
+    { date: '2027-01-07', solved: 20 },
+    { date: '2027-01-07', solved: 5 },
+  ]);
+});
+
+test('Save closes the empty form that "Add another" left', async () => {
+  await openSheet('Add entry', []);
+  await pressButton('Solved +20');
+  await pressButton('Add another');
+
+  await pressButton('Save');
+
+  await waitFor(() => expect(screen.queryAllByLabelText('Solved').length).toBe(0));
+});
+
+test('a change of date keeps the counts that were stored while the form was open', async () => {
+  const { services, listEntries } = await openSheet('15 correct · 5 wrong');
+  fireEvent.press(screen.getByLabelText('Date: Today'));
+  fireEvent(screen.getByTestId('date-time-picker'), 'confirm', new Date(2027, 0, 7));
+
+  act(() => services.records.updateRecord('questionEntries', entry.id, { solved: 30, correct: 25 }));
+  await pressButton('Save');
+
+  expect(listEntries()).toMatchObject([{ date: '2027-01-07', solved: 30, correct: 25 }]);
+});
+
+test('a typed count survives a change to the stored entry', async () => {
+  const { services } = await openSheet('15 correct · 5 wrong');
+  fireEvent.changeText(screen.getByLabelText('Correct'), '18');
+
+  await act(async () => services.records.updateRecord('questionEntries', entry.id, { correct: 16 }));
+
+  expect(screen.getByLabelText('Correct')).toHaveDisplayValue('18');
 });

@@ -1,4 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { KeepAwake } from '@/components/timer/KeepAwake';
 
 import { buildExam } from '../../support/exam-builders';
 import { buildRecord, TEST_SUBJECT, type AccountOptions } from '../../support/record-builders';
@@ -82,4 +84,25 @@ test('the subject filter narrows the totals of a day', async () => {
   fireEvent.press(await screen.findByLabelText('Physics'));
 
   expect(await screen.findByText('10 questions · 5 net · 60%')).toBeOnTheScreen();
+});
+
+test('a row shows the subject of its topic and its net', async () => {
+  const topic = buildRecord('topics', { name: 'Probability' });
+
+  await renderLog({ records: { topics: [topic], questionEntries: [{ ...entry, topicId: topic.id }] } });
+
+  expect(await screen.findByText(`${TEST_SUBJECT.name} 30 correct · 8 wrong`)).toBeOnTheScreen();
+  expect(screen.getByText('28 net')).toBeOnTheScreen();
+});
+
+test.each([
+  [9, 1],
+  [11, 0],
+])('%d minutes after a tap the counter holds %d wake locks', async (idleMinutes, expectedLockCount) => {
+  await renderLog();
+  fireEvent.press(await screen.findByLabelText('Correct: 0'));
+
+  await act(async () => jest.advanceTimersByTime(idleMinutes * 60_000));
+
+  expect(screen.UNSAFE_queryAllByType(KeepAwake).length).toBe(expectedLockCount);
 });
