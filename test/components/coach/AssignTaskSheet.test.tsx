@@ -1,6 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-
 import {
   buildCoachOptions,
   buildCoachTask,
