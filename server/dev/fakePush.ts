@@ -9,8 +9,8 @@ export type SentPush = PushMessage & { profileId: string };
 export function createFakePushSender(database: Database, clock: Clock, sentPushes: SentPush[]): PushSender {
   return {
     register: (session, registration) => saveDeviceToken(database, session, registration, clock.now()),
-    send(_transaction, profileId, message) {
-      sentPushes.push({ profileId, ...message });
+    send(_transaction, pushes) {
+      sentPushes.push(...pushes.map(({ profileId, message }) => ({ profileId, ...message })));
       return Promise.resolve();
     },
   };

@@ -48,7 +48,10 @@ test("another account's profile cannot be read or changed", async () => {
   const { owner, records, otherUser } = await signInTwoAccounts();
 
   await otherUser.http.get('/profile').expect(404);
-  await otherUser.http.put('/profile').send({ ...records.profiles[0], updatedAt: AFTER_CREATION }).expect(403);
+  await otherUser.http
+    .put('/profile')
+    .send({ ...records.profiles[0], updatedAt: AFTER_CREATION })
+    .expect(403);
   await otherUser.http.put('/profile/role').send({ role: 'coach' }).expect(404);
 
   expect((await owner.sync()).changes.profiles).toEqual(records.profiles);

@@ -18,7 +18,9 @@ test('deletion leaves no trace of the account in any table', async () => {
   await user.http.delete('/account').expect(204);
 
   const recordTables = Object.values(collections).map(({ table }) => getTableName(table));
-  expect(tablesBefore).toEqual([...recordTables, 'accounts', 'auth_tokens', 'daily_stats', 'sign_in_codes'].sort());
+  expect(tablesBefore).toEqual(
+    [...recordTables, 'accounts', 'auth_tokens', 'catalog_totals', 'daily_stats', 'sign_in_codes'].sort(),
+  );
   expect(await findTablesContaining(api.database, [user.accountId, user.email])).toEqual([]);
 });
 

@@ -9,14 +9,20 @@ import { startTestApi } from './support/test-api.js';
 const api = await startTestApi();
 
 const subject = buildRecord('subjects');
-const goal = buildRecord('goalRevisions', { effectiveDate: '2027-01-01', dailyMinutesGoal: 50, dailyQuestionsGoal: 20 });
+const goal = buildRecord('goalRevisions', {
+  effectiveDate: '2027-01-01',
+  dailyMinutesGoal: 50,
+  dailyQuestionsGoal: 20,
+});
 
 /** Returns an account that studied 60 minutes and 20 questions on each of the days `dayOffsets` from today. */
 async function signInWithStudyDays(dayOffsets: number[]) {
   const user = await api.signIn();
   const dates = dayOffsets.map((offset) => shiftDate(TODAY, offset));
   const subjectId = subject.id;
-  const focusSessions = dates.map((localDate) => buildRecord('focusSessions', { subjectId, localDate, workSeconds: 3600 }));
+  const focusSessions = dates.map((localDate) =>
+    buildRecord('focusSessions', { subjectId, localDate, workSeconds: 3600 }),
+  );
   const questionEntries = dates.map((date) => buildRecord('questionEntries', { subjectId, date, solved: 20 }));
   await user.sync({ goalRevisions: [goal], subjects: [subject], focusSessions, questionEntries });
   return { user, questionEntries };
@@ -31,7 +37,10 @@ test('two sessions of 90 seconds make 3 minutes', async () => {
   const fields = { subjectId: subject.id, workSeconds: 90 };
 
   await user.sync({
-    focusSessions: [buildRecord('focusSessions', fields), buildRecord('focusSessions', { ...fields, state: 'abandoned' })],
+    focusSessions: [
+      buildRecord('focusSessions', fields),
+      buildRecord('focusSessions', { ...fields, state: 'abandoned' }),
+    ],
   });
 
   expect(await getReport(user)).toMatchObject({ days: [{ date: TODAY, minutes: 3, goalMet: false }] });
@@ -120,10 +129,16 @@ test.each([{ from: TODAY }, { from: TODAY, to: '2027-01-07' }, { from: '2020-01-
 const dateArbitrary = fc.integer({ min: -4, max: 1 }).map((offset) => shiftDate(TODAY, offset));
 
 /** Returns writes to a few records of one collection, so that many of them are edits and deletions. */
-function createWriteArbitrary(collection: 'focusSessions' | 'questionEntries' | 'mockExams' | 'goalRevisions', fields: object) {
+function createWriteArbitrary(
+  collection: 'focusSessions' | 'questionEntries' | 'mockExams' | 'goalRevisions',
+  fields: object,
+) {
   const records = Array.from({ length: 6 }, () => ({ ...buildRecord(collection), subjectId: subject.id }));
   return fc
-    .tuple(fc.constantFrom(...records), fc.record({ ...fields, deletedAt: fc.constantFrom(null, null, null, CREATED_AT) }))
+    .tuple(
+      fc.constantFrom(...records),
+      fc.record({ ...fields, deletedAt: fc.constantFrom(null, null, null, CREATED_AT) }),
+    )
     .map(([record, changedFields]) => ({ collection, record: { ...record, ...changedFields } }));
 }
 

@@ -10,7 +10,9 @@ const api = await startTestApi();
 
 test('the profile includes the email address, the time zone and the latest goal', async () => {
   const { user, records } = await signInWithRecords(api);
-  await user.sync({ goalRevisions: [buildRecord('goalRevisions', { effectiveDate: '2027-01-01', dailyMinutesGoal: 10 })] });
+  await user.sync({
+    goalRevisions: [buildRecord('goalRevisions', { effectiveDate: '2027-01-01', dailyMinutesGoal: 10 })],
+  });
 
   const { body } = await user.http.get('/profile');
 
@@ -40,7 +42,10 @@ test.each([
 ])('a sync from the zone %j leaves the zone %s', async (timezone, expectedTimezone) => {
   const { user } = await signInWithRecords(api);
 
-  await user.http.post('/sync').send({ ...buildSyncRequest(), timezone }).expect(200);
+  await user.http
+    .post('/sync')
+    .send({ ...buildSyncRequest(), timezone })
+    .expect(200);
 
   expect((await user.http.get('/profile')).body.timezone).toBe(expectedTimezone);
 });

@@ -47,7 +47,9 @@ test.each([
 ] as const)('%s for %s guards %s', async (limitName, key, path) => {
   await exhaustLimit(limitName, key);
 
-  const response = await supertest(directUrl).post(path).send({ email: 'ali@example.com', language: 'en', code: '123456' });
+  const response = await supertest(directUrl)
+    .post(path)
+    .send({ email: 'ali@example.com', language: 'en', code: '123456' });
 
   expect(response.status).toBe(429);
 });

@@ -82,7 +82,9 @@ test.each([
   const { user, records } = await signInWithRecords(api);
   const [entry] = records.questionEntries;
 
-  const response = await user.http.put(`/question-entries/${entry.id}`).send({ ...entry, updatedAt: AFTER_CREATION, ...fields });
+  const response = await user.http
+    .put(`/question-entries/${entry.id}`)
+    .send({ ...entry, updatedAt: AFTER_CREATION, ...fields });
 
   expect(response).toMatchObject({ status, body: { error: { code } } });
 });

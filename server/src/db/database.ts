@@ -7,9 +7,10 @@ const CONNECTION_TIMEOUT_MS = 5000;
 const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 
 /** Socket errors, and the SQLSTATE classes for connection failure, exhausted resources and shutdown. */
-const CONNECTION_ERROR_CODE = /^(E[A-Z_]+|08...|53...|57P0.)$/;
+const CONNECTION_ERROR_CODE = /^(E(?!RR_)[A-Z_]+|08...|53...|57P0.)$/;
 /** pg reports a lost or timed-out connection without a code. */
 const CONNECTION_ERROR_MESSAGE = /Connection terminated|connection error|timeout exceeded when trying to connect/;
+const DEADLOCK_DETECTED = '40P01';
 
 /** The pool or a transaction. */
 export type QueryExecutor = Omit<NodePgDatabase, 'transaction'>;
@@ -36,13 +37,29 @@ export function connectDatabase(databaseUrl: string, logger: Logger): Database {
   return drizzle(pool);
 }
 
-/** Runs `work` in a transaction. Drizzle's own `transaction` on a pool leaks the client when BEGIN fails. */
+function isDeadlockError(error: unknown): boolean {
+  return (
+    error instanceof DrizzleQueryError &&
+    error.cause instanceof pg.DatabaseError &&
+    error.cause.code === DEADLOCK_DETECTED
+  );
+}
+
+/**
+ * Runs `work` in a transaction, and once more if PostgreSQL aborts it to resolve a deadlock, so `work` must have no
+ * effect outside the database. Drizzle's own `transaction` on a pool leaks the client when BEGIN fails.
+ */
 export async function runTransaction<Result>(
   database: Database,
   work: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
   const client = await database.$client.connect();
   try {
+    return await drizzle(client).transaction(work);
+  } catch (error) {
+    if (!isDeadlockError(error)) {
+      throw error;
+    }
     return await drizzle(client).transaction(work);
   } finally {
     client.release();

@@ -57,7 +57,7 @@ export function defineParentKey(
   }).onDelete('cascade');
 }
 
-/** Serves the sums of one day, which leave out deleted records. */
+/** Serves the queries of a date range, which leave out deleted records. */
 export function defineDateIndex(table: RecordConfigColumns, column: ExtraConfigColumn): IndexBuilder {
   return index()
     .on(table.ownerId, column)

@@ -3,6 +3,8 @@ import { createServer, type RequestListener } from 'node:http';
 import type { Server } from 'node:net';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
+/** Above the usual 60 s idle timeout of a reverse proxy, which would otherwise reuse a closing connection. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
 export type HttpListener = {
   port: number;
@@ -25,7 +27,7 @@ export async function startHttpListener(
   port: number,
   host: string | undefined,
 ): Promise<HttpListener> {
-  const server = createServer(app);
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
   return {
     port: await bindServer(server, port, host),
     async close() {

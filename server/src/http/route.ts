@@ -3,6 +3,7 @@ import type { z } from 'zod';
 
 import type { AppContext } from '../context.js';
 import { authenticateRequest, type Session } from '../features/auth/tokens.js';
+import { getClientKey } from './client-key.js';
 import { ApiError, type ErrorCode } from './errors.js';
 
 const MAX_REPORTED_ISSUES = 5;
@@ -24,7 +25,7 @@ type RouteContract<Params = unknown, Query = unknown, Body = unknown, Result = u
   errors?: ErrorCode[];
 };
 
-type RouteInput<Params, Query, Body> = { params: Params; query: Query; body: Body; ipAddress: string };
+type RouteInput<Params, Query, Body> = { params: Params; query: Query; body: Body; clientKey: string };
 
 export type Route = {
   contract: RouteContract;
@@ -52,7 +53,7 @@ function parseRequest<Params, Query, Body>(
     params: parseInput<Params>(contract.params, request.params, 'path'),
     query: parseInput<Query>(contract.query, request.query, 'query'),
     body: parseInput(contract.body, request.body, 'body'),
-    ipAddress: request.ip ?? 'unknown',
+    clientKey: getClientKey(request.ip),
   };
 }
 

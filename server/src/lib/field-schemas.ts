@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 const MAX_KEY_LENGTH = 40;
-const MIN_DATE = '1970-01-01';
+export const MIN_DATE = '1970-01-01';
 const END_DATE = '3000-01-01';
 const DATE_RANGE_MESSAGE = `Must be on or after ${MIN_DATE} and before ${END_DATE}`;
 

@@ -43,7 +43,11 @@ test.each([
 
   const code = await requestCode(email, language);
 
-  expect(api.emails.at(-1)).toMatchObject({ to: email, subject: `${subject}: ${code}`, html: expect.stringContaining(code) });
+  expect(api.emails.at(-1)).toMatchObject({
+    to: email,
+    subject: `${subject}: ${code}`,
+    html: expect.stringContaining(code),
+  });
 });
 
 test('" ALI@Example.com " signs in to the account of ali@example.com', async () => {

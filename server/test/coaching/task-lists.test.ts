@@ -98,7 +98,9 @@ test('the progress of a done task leaves out later entries', async () => {
     subjects: [subject],
     tasks: [task],
     taskCompletions: [buildRecord('taskCompletions', { id: task.id, doneAt: AFTER_CREATION })],
-    questionEntries: [AFTER_CREATION, NOW].map((createdAt) => buildRecord('questionEntries', { subjectId: subject.id, createdAt })),
+    questionEntries: [AFTER_CREATION, NOW].map((createdAt) =>
+      buildRecord('questionEntries', { subjectId: subject.id, createdAt }),
+    ),
   });
 
   const { body } = await coach.http.get(`/coach/students/${student.accountId}/tasks`);

@@ -52,7 +52,9 @@ async function waitForJobs(user: TestUser): Promise<void> {
 }
 
 async function sendAndWait(user: TestUser): Promise<void> {
-  await runTransaction(api.database, (transaction) => pushQueue.send(transaction, user.accountId, MESSAGE));
+  await runTransaction(api.database, (transaction) =>
+    pushQueue.send(transaction, [{ profileId: user.accountId, message: MESSAGE }]),
+  );
   await waitForJobs(user);
 }
 
@@ -111,7 +113,7 @@ test.each([
 
   await sendAndWait(user);
 
-  const tokens = await listDeviceTokens(api.database, user.accountId, api.clock.now());
+  const tokens = await listDeviceTokens(api.database, [user.accountId], api.clock.now());
   expect({ requestCount: listRequests().length, tokenCount: tokens.length }).toEqual(expectedCounts);
 });
 
@@ -129,7 +131,7 @@ test('a transaction that rolls back sends nothing', async () => {
   const { user, listRequests } = await registerDevice('ios');
 
   const transactionResult = runTransaction(api.database, async (transaction) => {
-    await pushQueue.send(transaction, user.accountId, MESSAGE);
+    await pushQueue.send(transaction, [{ profileId: user.accountId, message: MESSAGE }]);
     transaction.rollback();
   });
 
@@ -140,7 +142,7 @@ test('a transaction that rolls back sends nothing', async () => {
 
 test("a device that changed account does not receive the previous account's pending push", async () => {
   const { user, token, listRequests } = await registerDevice('ios');
-  const [device] = await listDeviceTokens(api.database, user.accountId, api.clock.now());
+  const [device] = await listDeviceTokens(api.database, [user.accountId], api.clock.now());
   await (await api.signIn()).http.put('/device-token').send({ token, platform: 'ios' });
 
   await deliverPush(pushContext, { profileId: user.accountId, deviceTokenId: String(device?.id), message: MESSAGE });

@@ -16,7 +16,7 @@ async function registerToken(user: TestUser, token: string = randomUUID()): Prom
 }
 
 async function listTokens(user: TestUser): Promise<string[]> {
-  return (await listDeviceTokens(api.database, user.accountId, api.clock.now())).map((device) => device.token);
+  return (await listDeviceTokens(api.database, [user.accountId], api.clock.now())).map((device) => device.token);
 }
 
 test('a session keeps only its latest token', async () => {

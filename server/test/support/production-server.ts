@@ -6,6 +6,8 @@ import type { Readable } from 'node:stream';
 
 import { z } from 'zod';
 
+const AUTH_SECRET = randomBytes(32).toString('hex');
+
 const listeningLogSchema = z.object({ msg: z.literal('Listening'), port: z.number(), pid: z.number() });
 
 export type ProductionServer = {
@@ -39,7 +41,7 @@ export async function startProductionServer(
       HOST: '127.0.0.1',
       PORT: '0',
       DATABASE_URL: databaseUrl,
-      AUTH_SECRET: randomBytes(32).toString('hex'),
+      AUTH_SECRET,
       SMTP_URL: smtpUrl,
       MAIL_FROM: 'Tane <no-reply@example.com>',
       TRUSTED_PROXY_COUNT: '0',

@@ -79,7 +79,9 @@ test.each([
 test('a createdAt in the future is accepted', async () => {
   const user = await api.signIn();
 
-  const { rejected } = await user.sync({ subjects: [buildRecord('subjects', { createdAt: '2030-01-01T00:00:00.000Z' })] });
+  const { rejected } = await user.sync({
+    subjects: [buildRecord('subjects', { createdAt: '2030-01-01T00:00:00.000Z' })],
+  });
 
   expect(rejected).toEqual([]);
 });

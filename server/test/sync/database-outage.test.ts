@@ -39,7 +39,7 @@ test.each([
   ['the rate limit', 'rate_limits'],
   ['the start of the transaction', 'begin'],
   ['the middle of the batch', 'insert into "question_entries"'],
-  ['the stats update', 'insert into daily_stats'],
+  ['the stats update', 'insert into "daily_stats"'],
   ['the commit', 'commit'],
   ["the commit's acknowledgement", 'COMMIT'],
 ])('after an outage at %s, a retry loses and doubles nothing', async (_description, outageTrigger) => {

@@ -12,7 +12,9 @@ const api = await startTestApi();
 async function signInWithCoachTask() {
   const user = await api.signIn();
   const task = buildRecord('tasks', { coachName: 'Murat' });
-  await runTransaction(api.database, (transaction) => writeServerRecords(transaction, user.accountId, { tasks: [task] }));
+  await runTransaction(api.database, (transaction) =>
+    writeServerRecords(transaction, user.accountId, { tasks: [task] }),
+  );
   return { user, task };
 }
 
@@ -52,7 +54,9 @@ test.each([{ title: 'Az soru çöz' }, { deletedAt: AFTER_CREATION }])(
   async (fields) => {
     const { user, task } = await signInWithCoachTask();
 
-    const result = await user.sync({ tasks: [{ ...task, ...fields, createdBy: user.accountId, updatedAt: AFTER_CREATION }] });
+    const result = await user.sync({
+      tasks: [{ ...task, ...fields, createdBy: user.accountId, updatedAt: AFTER_CREATION }],
+    });
 
     expect(result).toMatchObject({ rejected: [{ id: task.id, code: 'forbidden' }], changes: { tasks: [task] } });
   },

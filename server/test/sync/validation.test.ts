@@ -55,7 +55,11 @@ test.each(["'); drop table subjects; --", '"\\u0000" {a,b} $1', 'Işık 🌱 İ�
 test('ids and timestamps are returned in their canonical format', async () => {
   const user = await api.signIn();
   const subject = buildRecord('subjects');
-  const fields = { id: subject.id.toUpperCase(), createdAt: '2027-01-08T08:00:00Z', updatedAt: '2027-01-08T08:00:00.000999Z' };
+  const fields = {
+    id: subject.id.toUpperCase(),
+    createdAt: '2027-01-08T08:00:00Z',
+    updatedAt: '2027-01-08T08:00:00.000999Z',
+  };
 
   await user.sync({ subjects: [{ ...subject, ...fields }] });
 

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { boolean, date, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import type { RecordOf } from '../../features/records/schemas.js';
@@ -150,7 +151,11 @@ export const tasks = pgTable(
 export const taskCompletions = pgTable(
   'task_completions',
   { ...recordColumns, doneAt: defineTimestampColumn('done_at') },
-  (table) => [...defineRecordKeys(table), defineParentKey(table, table.id, tasks)],
+  (table) => [
+    ...defineRecordKeys(table),
+    defineParentKey(table, table.id, tasks),
+    defineDateIndex(table, table.doneAt),
+  ],
 );
 
 export const notifications = pgTable(
@@ -161,7 +166,15 @@ export const notifications = pgTable(
     parameters: jsonb('parameters').$type<RecordOf<'notifications'>['parameters']>().notNull(),
     readAt: defineTimestampColumn('read_at'),
   },
-  defineRecordKeys,
+  (table) => [
+    ...defineRecordKeys(table),
+    index('notifications_task_index')
+      .on(table.ownerId, sql`(parameters ->> 'taskId')`)
+      .where(sql`parameters ->> 'taskId' is not null`),
+    index('notifications_unread_thread_index')
+      .on(table.ownerId, sql`(parameters ->> 'linkId')`)
+      .where(sql`read_at is null and deleted_at is null`),
+  ],
 );
 
 export const decks = pgTable(

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 
 import type { QueryExecutor, Transaction } from '../../db/database.js';
 import { accounts } from '../../db/schema/index.js';
@@ -20,12 +20,22 @@ export async function getAccount(executor: QueryExecutor, accountId: string): Pr
 
 /**
  * Returns the account and blocks its other writers until `transaction` ends.
- * A transaction that locks several accounts must do so in id order, or two of them can deadlock.
+ * A transaction that needs several accounts must call `lockAccounts` first, or two of them can deadlock.
  */
 export async function lockAccount(transaction: Transaction, accountId: string): Promise<Account> {
   return requireAccount(
     await transaction.select().from(accounts).where(eq(accounts.id, accountId)).for('no key update'),
   );
+}
+
+/** Takes the lock of `lockAccount` on each account that exists, in id order. */
+export async function lockAccounts(transaction: Transaction, accountIds: string[]): Promise<void> {
+  await transaction
+    .select({ id: accounts.id })
+    .from(accounts)
+    .where(inArray(accounts.id, accountIds))
+    .orderBy(accounts.id)
+    .for('no key update');
 }
 
 /** Returns the account id of the normalized address `email`. */
@@ -44,4 +54,18 @@ export async function updateAccount(
   fields: Partial<Pick<Account, 'timezone' | 'syncVersion' | 'lastSyncedAt'>>,
 ): Promise<void> {
   await executor.update(accounts).set(fields).where(eq(accounts.id, accountId));
+}
+
+/** Returns the new `syncVersion` of each of the locked accounts `accountIds`. */
+export async function incrementSyncVersions(
+  transaction: Transaction,
+  accountIds: string[],
+): Promise<Map<string, number>> {
+  const { id, syncVersion } = accounts;
+  const rows = await transaction
+    .update(accounts)
+    .set({ syncVersion: sql`${syncVersion} + 1` })
+    .where(inArray(id, accountIds))
+    .returning({ id, syncVersion });
+  return new Map(rows.map((row) => [row.id, row.syncVersion]));
 }

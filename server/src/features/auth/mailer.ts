@@ -2,10 +2,16 @@ import { createTransport } from 'nodemailer';
 
 /** Below the app's 10 s request timeout, so that it receives the failure. */
 const SMTP_TIMEOUT_MS = 8000;
+const ADDRESS_PATTERN = /\S+@\S+/g;
 
 export type EmailContent = { subject: string; text: string; html: string };
 
 export type Mailer = { send: (recipient: string, content: EmailContent) => Promise<void> };
+
+/** SMTP servers quote the recipient in their replies, and `error.message` is logged. */
+function redactAddresses(error: unknown): Error {
+  return new Error(String(error).replace(ADDRESS_PATTERN, '<address>'));
+}
 
 export function createSmtpMailer(smtpUrl: string, sender: string): Mailer {
   const transport = createTransport({
@@ -16,7 +22,9 @@ export function createSmtpMailer(smtpUrl: string, sender: string): Mailer {
   });
   return {
     async send(recipient, content) {
-      await transport.sendMail({ ...content, from: sender, to: recipient });
+      await transport.sendMail({ ...content, from: sender, to: recipient }).catch((error: unknown) => {
+        throw redactAddresses(error);
+      });
     },
   };
 }

@@ -13,8 +13,8 @@ export const authRoutes = [
       body: codeRequestSchema,
       errors: ['rate_limited', 'service_unavailable'],
     },
-    async (context, { body, ipAddress }) => {
-      await context.rateLimiter.consume('codeRequestsPerIp', ipAddress);
+    async (context, { body, clientKey }) => {
+      await context.rateLimiter.consume('codeRequestsPerIp', clientKey);
       await context.rateLimiter.consume('codeRequestsPerEmail', body.email);
       await context.rateLimiter.consume('dailyCodeRequestsPerEmail', body.email);
       await sendSignInCode(context, body);
@@ -30,8 +30,8 @@ export const authRoutes = [
       response: signInResultSchema,
       errors: ['invalid_code', 'rate_limited'],
     },
-    async (context, { body, ipAddress }) => {
-      await context.rateLimiter.consume('codeAttemptsPerIp', ipAddress);
+    async (context, { body, clientKey }) => {
+      await context.rateLimiter.consume('codeAttemptsPerIp', clientKey);
       return verifySignInCode(context, body);
     },
   ),

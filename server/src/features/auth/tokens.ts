@@ -4,7 +4,7 @@ import { addHours, differenceInHours } from 'date-fns';
 import { eq } from 'drizzle-orm';
 
 import type { AppContext } from '../../context.js';
-import type { QueryExecutor } from '../../db/database.js';
+import type { QueryExecutor, Transaction } from '../../db/database.js';
 import { authTokens } from '../../db/schema/index.js';
 import { ApiError } from '../../http/errors.js';
 
@@ -27,6 +27,14 @@ export async function issueToken(executor: QueryExecutor, accountId: string, now
 
 export async function revokeToken(executor: QueryExecutor, tokenHash: string): Promise<void> {
   await executor.delete(authTokens).where(eq(authTokens.tokenHash, tokenHash));
+}
+
+/** Blocks the revocation of the token until `transaction` ends. Throws `unauthorized` if it is already revoked. */
+export async function lockToken(transaction: Transaction, tokenHash: string): Promise<void> {
+  const rows = await transaction.select().from(authTokens).where(eq(authTokens.tokenHash, tokenHash)).for('key share');
+  if (rows.length === 0) {
+    throw new ApiError('unauthorized', 'The token was revoked during the request');
+  }
 }
 
 /** Returns the session of an `Authorization` header and extends its token, at most once an hour to save writes. */

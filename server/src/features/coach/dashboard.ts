@@ -28,8 +28,8 @@ async function selectStudyFigures(
       (
         select coalesce(json_agg(day), '[]') from (
           select
-            date, work_seconds as "workSeconds", questions as solved,
-            goal_met as "goalMet", streak_length as "streakLength"
+            date, work_seconds as "workSeconds", solved,
+            streak_length > 0 as "goalMet", streak_length as "streakLength"
           from daily_stats
           where owner_id = student.id and date > today - ${RECENT_DAY_COUNT}::integer and date <= today
         ) as day

@@ -1,9 +1,10 @@
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 
-import type { QueryExecutor } from '../../db/database.js';
+import type { QueryExecutor, Transaction } from '../../db/database.js';
 import { accounts, coachLinks, profiles } from '../../db/schema/index.js';
 import { ApiError } from '../../http/errors.js';
 import { getLocalDate } from '../../lib/dates.js';
+import { lockAccounts } from '../account/store.js';
 import { isActiveLink } from '../links/store.js';
 import type { StudentOverview } from './student-schemas.js';
 
@@ -60,6 +61,26 @@ export async function getLinkedStudent(
     throw new ApiError('not_found', `The account has no active link to student ${studentId}`);
   }
   return student;
+}
+
+/** Returns the students, who stay linked until `transaction` ends. Throws `not_found` unless all are linked. */
+export async function lockLinkedStudents(
+  transaction: Transaction,
+  coachId: string,
+  studentIds: string[],
+  now: Date,
+): Promise<LinkedStudent[]> {
+  async function getStudents(): Promise<LinkedStudent[]> {
+    const students = await listLinkedStudents(transaction, coachId, now, studentIds);
+    if (students.length < studentIds.length) {
+      throw new ApiError('not_found', `Only ${students.length} of ${studentIds.length} students have an active link`);
+    }
+    return students;
+  }
+  // Checked before the locks too, so that a request never blocks an account that it has no access to.
+  await getStudents();
+  await lockAccounts(transaction, studentIds);
+  return getStudents();
 }
 
 /** Returns the FROM clause `student(id, name, today)`. Arrays, unlike JSON, tell the planner the number of rows. */

@@ -1,19 +1,14 @@
-import { isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import type { AppContext } from '../../context.js';
 import type { QueryExecutor } from '../../db/database.js';
-import { goalRevisions, mockExams, subjects, topics } from '../../db/schema/index.js';
+import { catalogTotals, dailyStats, goalRevisions, mockExams, subjects, topics } from '../../db/schema/index.js';
 import { selectRecords } from '../records/store.js';
 import type { DateRange } from '../stats/schemas.js';
 import { getStudentOverview } from './dashboard.js';
 import { getLinkedStudent } from './linked-students.js';
 import type { KeyedTotals, LinkedStudentDetail, StudentActivity } from './student-schemas.js';
-
-type GroupedTotals = Pick<LinkedStudentDetail, 'totalsByDate' | 'totalsBySubject' | 'totalsByTopic'>;
-
-const TOTALS_SELECTION = sql`
-  sum(work_seconds)::float8 as "workSeconds", sum(session_count)::float8 as "sessionCount",
-  sum(solved)::float8 as solved, sum(correct)::float8 as correct, sum(blank_count)::float8 as "blankCount"`;
 
 /** Returns a FROM clause with one row for each session, entry and mock exam section of the student. */
 function buildActivitySource(studentId: string): SQL {
@@ -31,25 +26,21 @@ function buildActivitySource(studentId: string): SQL {
   ) as activity(date, subject_id, topic_id, work_seconds, session_count, solved, correct, blank_count)`;
 }
 
-async function selectGroupedTotals(executor: QueryExecutor, studentId: string): Promise<GroupedTotals> {
-  const { rows } = await executor.execute<KeyedTotals & { groupName: keyof GroupedTotals }>(sql`
+/** Returns the cached totals that match `where`, without those that deletions have emptied. */
+async function selectCachedTotals(
+  executor: QueryExecutor,
+  keyColumn: PgColumn,
+  studentId: string,
+  where?: SQL,
+): Promise<KeyedTotals[]> {
+  const { rows } = await executor.execute<KeyedTotals>(sql`
     select
-      case
-        when date is not null then 'totalsByDate'
-        when subject_id is not null then 'totalsBySubject'
-        else 'totalsByTopic'
-      end as "groupName",
-      concat(date, subject_id, topic_id) as key,
-      ${TOTALS_SELECTION}
-    from ${buildActivitySource(studentId)}
-    group by grouping sets (date, subject_id, topic_id)
-    having num_nonnulls(date, subject_id, topic_id) = 1
-    order by date`);
-  const groupedTotals: GroupedTotals = { totalsByDate: [], totalsBySubject: [], totalsByTopic: [] };
-  for (const { groupName, ...totals } of rows) {
-    groupedTotals[groupName].push(totals);
-  }
-  return groupedTotals;
+      ${keyColumn} as key, work_seconds::float8 as "workSeconds", session_count::float8 as "sessionCount",
+      solved::float8, correct::float8, blank_count::float8 as "blankCount"
+    from ${keyColumn.table}
+    where ${and(sql`owner_id = ${studentId} and session_count + solved > 0`, where)}
+    order by key`);
+  return rows;
 }
 
 export async function getLinkedStudentDetail(
@@ -63,12 +54,14 @@ export async function getLinkedStudentDetail(
   const examQuery = { where: isNull(mockExams.deletedAt), orderBy: mockExams.date };
   return {
     ...(await getStudentOverview(database, student)),
-    ...(await selectGroupedTotals(database, studentId)),
     serverTime: now.toISOString(),
     goalRevisions: (await selectRecords(database, 'goalRevisions', studentId, goalQuery)).toReversed(),
     subjects: await selectRecords(database, 'subjects', studentId, { orderBy: subjects.order }),
     topics: await selectRecords(database, 'topics', studentId, { orderBy: topics.order }),
     mockExams: await selectRecords(database, 'mockExams', studentId, examQuery),
+    totalsByDate: await selectCachedTotals(database, dailyStats.date, studentId),
+    totalsBySubject: await selectCachedTotals(database, catalogTotals.id, studentId, eq(catalogTotals.kind, 'subject')),
+    totalsByTopic: await selectCachedTotals(database, catalogTotals.id, studentId, eq(catalogTotals.kind, 'topic')),
   };
 }
 
@@ -80,7 +73,10 @@ export async function listStudentActivities(
 ): Promise<StudentActivity[]> {
   const student = await getLinkedStudent(database, coachId, studentId, clock.now());
   const { rows } = await database.execute<StudentActivity>(sql`
-    select date, subject_id as "subjectId", topic_id as "topicId", ${TOTALS_SELECTION}
+    select
+      date, subject_id as "subjectId", topic_id as "topicId",
+      sum(work_seconds)::float8 as "workSeconds", sum(session_count)::float8 as "sessionCount",
+      sum(solved)::float8 as solved, sum(correct)::float8 as correct, sum(blank_count)::float8 as "blankCount"
     from ${buildActivitySource(student.id)}
     where date between ${from} and ${to}
     group by date, subject_id, topic_id

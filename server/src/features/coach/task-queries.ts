@@ -1,3 +1,4 @@
+import { subDays } from 'date-fns';
 import { and, count, desc, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 
 import type { AppContext } from '../../context.js';
@@ -5,7 +6,13 @@ import type { QueryExecutor } from '../../db/database.js';
 import { openTasks, subjects, taskCompletions, tasks, topics } from '../../db/schema/index.js';
 import { buildStudentSource, getLinkedStudent, listLinkedStudents, type LinkedStudent } from './linked-students.js';
 import { addSolvedCounts } from './task-progress.js';
-import { CURSOR_SEPARATOR, type CoachTask, type CoachTaskPage, type TaskPageQuery } from './task-schemas.js';
+import {
+  CURSOR_SEPARATOR,
+  RECENT_TASK_DAY_COUNT,
+  type CoachTask,
+  type CoachTaskPage,
+  type TaskPageQuery,
+} from './task-schemas.js';
 
 const SORT_COLUMNS = [tasks.createdAt, tasks.id, tasks.ownerId];
 
@@ -112,6 +119,13 @@ export async function listStudentTasks(
   { database, clock }: AppContext,
   coachId: string,
   studentId: string,
+  doneSince = subDays(clock.now(), RECENT_TASK_DAY_COUNT).toISOString(),
 ): Promise<CoachTask[]> {
-  return selectCoachTasks(database, [await getLinkedStudent(database, coachId, studentId, clock.now())]);
+  const student = await getLinkedStudent(database, coachId, studentId, clock.now());
+  const taskKeys = sql`
+    select owner_id, task_id from open_tasks where owner_id = ${studentId}
+    union all
+    select owner_id, id from task_completions
+    where owner_id = ${studentId} and done_at >= ${doneSince} and deleted_at is null`;
+  return selectCoachTasks(database, [student], sql`${[tasks.ownerId, tasks.id]} in (${taskKeys})`);
 }

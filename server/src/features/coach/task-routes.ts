@@ -2,6 +2,7 @@ import { defineRoute } from '../../http/route.js';
 import { studentParamsSchema } from './student-schemas.js';
 import { listAssignedTasks, listStudentTasks } from './task-queries.js';
 import {
+  studentTaskQuerySchema,
   taskAssignmentSchema,
   taskFieldsSchema,
   taskListSchema,
@@ -40,12 +41,15 @@ export const coachTaskRoutes = [
       method: 'get',
       path: '/coach/students/{studentId}/tasks',
       operationId: 'listStudentTasks',
-      summary: "List all of a linked student's tasks, newest first",
+      summary: "List a linked student's unfinished tasks and those done since `doneSince`, newest first",
       params: studentParamsSchema,
+      query: studentTaskQuerySchema,
       response: taskListSchema,
       errors: ['not_found'],
     },
-    async (context, { accountId, params }) => ({ tasks: await listStudentTasks(context, accountId, params.studentId) }),
+    async (context, { accountId, params, query }) => ({
+      tasks: await listStudentTasks(context, accountId, params.studentId, query.doneSince),
+    }),
   ),
   defineRoute(
     {

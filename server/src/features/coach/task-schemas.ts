@@ -5,6 +5,7 @@ import { MAX_STUDENTS_PER_COACH } from '../links/service.js';
 import { recordSchemas } from '../records/schemas.js';
 
 export const CURSOR_SEPARATOR = '_';
+export const RECENT_TASK_DAY_COUNT = 30;
 
 export const taskParamsSchema = z.object({ studentId: idSchema, taskId: idSchema });
 
@@ -49,6 +50,10 @@ export const coachTaskSchema = z
   .meta({ id: 'CoachTask', description: "A coach may edit it only if `createdBy` is the coach's account id." });
 
 export const taskListSchema = z.object({ tasks: z.array(coachTaskSchema) }).meta({ id: 'CoachTaskList' });
+
+export const studentTaskQuerySchema = z.object({
+  doneSince: timestampSchema.optional().meta({ description: `Defaults to ${RECENT_TASK_DAY_COUNT} days ago.` }),
+});
 
 export const taskPageQuerySchema = z.object({
   status: taskStatusSchema.optional(),

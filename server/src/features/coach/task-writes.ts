@@ -1,38 +1,20 @@
-import { sql } from 'drizzle-orm';
-
 import type { AppContext } from '../../context.js';
 import { runTransaction, type Transaction } from '../../db/database.js';
 import { tasks } from '../../db/schema/index.js';
 import { ApiError } from '../../http/errors.js';
-import { lockAccounts } from '../links/store.js';
-import { buildNotification, eraseNotifications, matchParameter, pushEvent } from '../push/notifications.js';
+import { buildNotification, eraseNotifications, matchParameter, pushEvents } from '../push/notifications.js';
 import type { CoachingEvent } from '../push/push-text.js';
 import type { RecordOf } from '../records/schemas.js';
 import { getRecord } from '../records/service.js';
-import { selectRecordsById } from '../records/store.js';
-import { writeServerRecords } from '../records/write-path.js';
-import { matchCatalogIds } from './catalog-match.js';
-import { listLinkedStudents, type LinkedStudent } from './linked-students.js';
+import { matchKeys, selectRecordsById } from '../records/store.js';
+import { createServerRecords, writeServerRecords } from '../records/write-path.js';
+import { createCatalogMatcher } from './catalog-match.js';
+import { lockLinkedStudents } from './linked-students.js';
 import { selectCoachTasks } from './task-queries.js';
 import type { CoachTask, CoachTaskFields, TaskAssignment, TaskParams } from './task-schemas.js';
 
 type Task = RecordOf<'tasks'>;
 type TaskContent = Pick<Task, 'title' | 'note' | 'dueDate' | 'targetQuestionCount'>;
-
-/** Returns the students, who stay linked until `transaction` ends. Throws `not_found` unless all are linked. */
-async function lockLinkedStudents(
-  transaction: Transaction,
-  coachId: string,
-  studentIds: string[],
-  now: Date,
-): Promise<LinkedStudent[]> {
-  await lockAccounts(transaction, studentIds);
-  const students = await listLinkedStudents(transaction, coachId, now, studentIds);
-  if (students.length < studentIds.length) {
-    throw new ApiError('not_found', `Only ${students.length} of ${studentIds.length} students have an active link`);
-  }
-  return students;
-}
 
 function assertAuthor(task: Task, coachId: string): void {
   if (task.createdBy !== coachId) {
@@ -66,60 +48,68 @@ async function updateTask(
 ): Promise<void> {
   const hasSameCatalogIds =
     task.subjectId === (fields.subject?.id ?? null) && task.topicId === (fields.topic?.id ?? null);
-  const catalogIds = hasSameCatalogIds ? {} : await matchCatalogIds(transaction, studentId, fields);
+  const matchCatalog = hasSameCatalogIds ? null : await createCatalogMatcher(transaction, [studentId], fields);
   await writeServerRecords(transaction, studentId, {
-    tasks: [{ ...task, ...pickContent(fields), ...catalogIds, updatedAt: now.toISOString() }],
+    tasks: [{ ...task, ...pickContent(fields), ...matchCatalog?.(studentId), updatedAt: now.toISOString() }],
   });
 }
 
-async function createTask(
+/** Takes a constant number of queries for any number of `recipients`. */
+async function createTasks(
   context: AppContext,
   transaction: Transaction,
-  coach: RecordOf<'profiles'>,
-  { studentId, taskId }: TaskParams,
-  fields: CoachTaskFields,
+  coachId: string,
+  { recipients, ...fields }: TaskAssignment,
+  now: Date,
 ): Promise<void> {
-  const now = context.clock.now();
-  const task: Task = {
-    id: taskId,
-    createdAt: now.toISOString(),
-    updatedAt: now.toISOString(),
+  const { displayName: coachName } = await getRecord(transaction, 'profiles', coachId, coachId);
+  const studentIds = recipients.map((recipient) => recipient.studentId);
+  const matchCatalog = await createCatalogMatcher(transaction, studentIds, fields);
+  const createdAt = now.toISOString();
+  const sharedFields = {
+    createdAt,
+    updatedAt: createdAt,
     deletedAt: null,
-    createdBy: coach.id,
-    coachName: coach.displayName,
+    createdBy: coachId,
+    coachName,
     ...pickContent(fields),
-    ...(await matchCatalogIds(transaction, studentId, fields)),
   };
-  const event: CoachingEvent = {
-    kind: 'task_assigned',
-    parameters: { taskId, title: task.title, coachName: coach.displayName },
-  };
-  await writeServerRecords(transaction, studentId, { tasks: [task], notifications: [buildNotification(event, now)] });
-  await pushEvent(context, transaction, studentId, event);
+
+  const newTasks = new Map<string, Task>();
+  const events = new Map<string, CoachingEvent>();
+  for (const { studentId, taskId } of recipients) {
+    newTasks.set(studentId, { id: taskId, ...sharedFields, ...matchCatalog(studentId) });
+    events.set(studentId, { kind: 'task_assigned', parameters: { taskId, title: fields.title, coachName } });
+  }
+  const notifications = new Map([...events].map(([studentId, event]) => [studentId, buildNotification(event, now)]));
+  await createServerRecords(transaction, 'tasks', newTasks);
+  await createServerRecords(transaction, 'notifications', notifications);
+  await pushEvents(context, transaction, events);
 }
 
 /** Assigns to every recipient or to none. A retry updates the stored tasks and notifies nobody again. */
-export function assignTasks(
-  context: AppContext,
-  coachId: string,
-  { recipients, ...fields }: TaskAssignment,
-): Promise<CoachTask[]> {
+export function assignTasks(context: AppContext, coachId: string, assignment: TaskAssignment): Promise<CoachTask[]> {
+  const { recipients } = assignment;
   return runTransaction(context.database, async (transaction) => {
     const now = context.clock.now();
     const studentIds = recipients.map((recipient) => recipient.studentId);
     const students = await lockLinkedStudents(transaction, coachId, studentIds, now);
-    const coach = await getRecord(transaction, 'profiles', coachId, coachId);
-    for (const recipient of recipients) {
-      const [storedTask] = await selectRecordsById(transaction, 'tasks', recipient.studentId, [recipient.taskId]);
-      if (storedTask) {
+    const taskKeys = recipients.map(({ studentId, taskId }) => ({ ownerId: studentId, id: taskId }));
+    const matchesTaskKey = matchKeys([tasks.ownerId, tasks.id], taskKeys);
+
+    const storedKeys = await transaction
+      .select({ ownerId: tasks.ownerId, id: tasks.id })
+      .from(tasks)
+      .where(matchesTaskKey);
+    for (const { ownerId, id } of storedKeys) {
+      for (const storedTask of await selectRecordsById(transaction, 'tasks', ownerId, [id])) {
         assertAuthor(storedTask, coachId);
-        await updateTask(transaction, recipient.studentId, storedTask, fields, now);
-      } else {
-        await createTask(context, transaction, coach, recipient, fields);
+        await updateTask(transaction, ownerId, storedTask, assignment, now);
       }
     }
-    const taskKeys = recipients.map(({ studentId, taskId }) => [studentId, taskId]);
-    return selectCoachTasks(transaction, students, sql`${[tasks.ownerId, tasks.id]} in ${taskKeys}`);
+    const newRecipients = recipients.filter(({ studentId }) => !storedKeys.some((key) => key.ownerId === studentId));
+    await createTasks(context, transaction, coachId, { ...assignment, recipients: newRecipients }, now);
+    return selectCoachTasks(transaction, students, matchesTaskKey);
   });
 }
 

@@ -53,9 +53,9 @@ export const linkRoutes = [
       response: linkSummarySchema,
       errors: ['invalid_invite_code', 'forbidden', 'already_linked', 'too_many_coaches', 'too_many_students'],
     },
-    async (context, { accountId, body, ipAddress }) => {
+    async (context, { accountId, body, clientKey }) => {
       await context.rateLimiter.consume('inviteAttemptsPerAccount', accountId);
-      await context.rateLimiter.consume('inviteAttemptsPerIp', ipAddress);
+      await context.rateLimiter.consume('inviteAttemptsPerIp', clientKey);
       return redeemInviteCode(context, accountId, body.code);
     },
   ),

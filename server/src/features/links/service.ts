@@ -6,13 +6,14 @@ import type { AppContext } from '../../context.js';
 import { runTransaction, type QueryExecutor, type Transaction } from '../../db/database.js';
 import { coachLinks, inviteCodes, messages, profiles } from '../../db/schema/index.js';
 import { ApiError } from '../../http/errors.js';
+import { lockAccounts } from '../account/store.js';
 import { matchUnreadMessages, toThreadMessage } from '../messages/store.js';
-import { buildNotification, pushEvent } from '../push/notifications.js';
+import { buildNotification, pushEvents } from '../push/notifications.js';
 import type { CoachingEvent } from '../push/push-text.js';
 import { writeServerRecords } from '../records/write-path.js';
 import { getInvitingStudentId } from './invite-codes.js';
 import type { LinkSummary } from './schemas.js';
-import { countActiveLinks, isActiveLink, lockAccounts, matchLinkMember, requireRole } from './store.js';
+import { countActiveLinks, isActiveLink, matchLinkMember, requireRole } from './store.js';
 
 const MAX_COACHES_PER_STUDENT = 3;
 export const MAX_STUDENTS_PER_COACH = 200;
@@ -49,7 +50,7 @@ export function redeemInviteCode(context: AppContext, coachId: string, code: str
     // The notification takes the link's id, by which the deletion of the coach's account finds it.
     const event: CoachingEvent = { kind: 'coach_linked', parameters: { coachName: coach.displayName } };
     await writeServerRecords(transaction, studentId, { notifications: [{ ...buildNotification(event, now), id }] });
-    await pushEvent(context, transaction, studentId, event);
+    await pushEvents(context, transaction, new Map([[studentId, event]]));
     return {
       id,
       partnerId: studentId,

@@ -1,8 +1,9 @@
-import { and, eq, inArray, or, type SQL } from 'drizzle-orm';
+import { and, eq, or, type SQL } from 'drizzle-orm';
 
 import type { QueryExecutor, Transaction } from '../../db/database.js';
-import { accounts, coachLinks } from '../../db/schema/index.js';
+import { coachLinks } from '../../db/schema/index.js';
 import { ApiError } from '../../http/errors.js';
+import { lockAccounts } from '../account/store.js';
 import type { RecordOf, Role } from '../records/schemas.js';
 import { selectRecordsById } from '../records/store.js';
 
@@ -35,16 +36,6 @@ export async function requireRole(
   return profile;
 }
 
-/** Takes the lock of `lockAccount` on each account that exists, in id order. A link changes only under both its locks. */
-export async function lockAccounts(transaction: Transaction, accountIds: string[]): Promise<void> {
-  await transaction
-    .select({ id: accounts.id })
-    .from(accounts)
-    .where(inArray(accounts.id, accountIds))
-    .orderBy(accounts.id)
-    .for('no key update');
-}
-
 /** Throws the same `not_found` for a missing link, a removed one and one between other accounts. */
 export async function getActiveLink(executor: QueryExecutor, accountId: string, linkId: string): Promise<CoachLink> {
   const [link] = await executor
@@ -57,7 +48,7 @@ export async function getActiveLink(executor: QueryExecutor, accountId: string, 
   return link;
 }
 
-/** Returns a link that stays active until `transaction` ends. */
+/** Returns a link that stays active until `transaction` ends: a link changes only while both accounts are locked. */
 export async function lockActiveLink(transaction: Transaction, accountId: string, linkId: string): Promise<CoachLink> {
   const { coachId, studentId } = await getActiveLink(transaction, accountId, linkId);
   await lockAccounts(transaction, [coachId, studentId]);

@@ -3,10 +3,11 @@ import { eq } from 'drizzle-orm';
 import type { AppContext } from '../../context.js';
 import { runTransaction, type Transaction } from '../../db/database.js';
 import { coachLinks, messages, notifications, tasks } from '../../db/schema/index.js';
+import { lockAccounts } from '../account/store.js';
 import { eraseNotifications, matchParameter } from '../push/notifications.js';
 import { selectRecords } from '../records/store.js';
 import { writeServerRecords } from '../records/write-path.js';
-import { getPartnerId, lockAccounts, lockActiveLink, matchLinkMember, type CoachLink } from './store.js';
+import { getPartnerId, lockActiveLink, matchLinkMember, type CoachLink } from './store.js';
 
 /** Makes the coach's tasks the student's own. Withdrawn ones are included, because they hold the coach's name too. */
 async function transferTasks(transaction: Transaction, { coachId, studentId }: CoachLink, now: Date): Promise<void> {

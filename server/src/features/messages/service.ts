@@ -5,7 +5,7 @@ import { runTransaction, type Transaction } from '../../db/database.js';
 import { messages, notifications } from '../../db/schema/index.js';
 import { ApiError } from '../../http/errors.js';
 import { getActiveLink, getPartnerId, lockActiveLink } from '../links/store.js';
-import { buildNotification, matchParameter, pushEvent } from '../push/notifications.js';
+import { buildNotification, matchParameter, pushEvents } from '../push/notifications.js';
 import type { CoachingEvent } from '../push/push-text.js';
 import type { RecordOf } from '../records/schemas.js';
 import { getRecord } from '../records/service.js';
@@ -38,7 +38,7 @@ async function notifyRecipient(
       notifications: [buildNotification(event, context.clock.now())],
     });
   }
-  await pushEvent(context, transaction, recipientId, event);
+  await pushEvents(context, transaction, new Map([[recipientId, event]]));
 }
 
 export async function listMessages(

@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { sql, type SQL } from 'drizzle-orm';
+import { inArray, sql, type SQL } from 'drizzle-orm';
 
 import type { AppContext } from '../../context.js';
 import type { Transaction } from '../../db/database.js';
-import { notifications } from '../../db/schema/index.js';
+import { notifications, profiles } from '../../db/schema/index.js';
 import type { RecordOf } from '../records/schemas.js';
-import { getRecord } from '../records/service.js';
 import { selectRecords } from '../records/store.js';
 import { writeServerRecords } from '../records/write-path.js';
 import { renderPushMessage, type CoachingEvent } from './push-text.js';
@@ -16,15 +15,21 @@ export function buildNotification({ kind, parameters }: CoachingEvent, now: Date
   return { id: randomUUID(), createdAt, updatedAt: createdAt, deletedAt: null, kind, parameters, readAt: null };
 }
 
-/** Sends `event` to the recipient's devices, in the recipient's language. */
-export async function pushEvent(
+/** Sends each event to its recipient's devices, in the recipient's language. */
+export async function pushEvents(
   { pushSender }: AppContext,
   transaction: Transaction,
-  recipientId: string,
-  event: CoachingEvent,
+  eventsByRecipientId: Map<string, CoachingEvent>,
 ): Promise<void> {
-  const { language } = await getRecord(transaction, 'profiles', recipientId, recipientId);
-  await pushSender.send(transaction, recipientId, renderPushMessage(event, language));
+  const recipients = await transaction
+    .select({ id: profiles.ownerId, language: profiles.language })
+    .from(profiles)
+    .where(inArray(profiles.ownerId, [...eventsByRecipientId.keys()]));
+  const pushes = recipients.flatMap(({ id, language }) => {
+    const event = eventsByRecipientId.get(id);
+    return event ? { profileId: id, message: renderPushMessage(event, language) } : [];
+  });
+  await pushSender.send(transaction, pushes);
 }
 
 export function matchParameter(name: 'linkId' | 'taskId', values: string[]): SQL {

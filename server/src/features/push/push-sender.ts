@@ -5,10 +5,12 @@ import type { DeviceRegistration } from './schemas.js';
 /** `url` is the app route that a tap opens. */
 export type PushMessage = { title: string; body: string; url: string };
 
+export type Push = { profileId: string; message: PushMessage };
+
 export type PushSender = {
   register: (session: Session, registration: DeviceRegistration) => Promise<void>;
-  /** Sends `message` to every device of `profileId` once `transaction` has committed. */
-  send: (transaction: Transaction, profileId: string, message: PushMessage) => Promise<void>;
+  /** Sends each `message` to every device of its `profileId` once `transaction` has committed. */
+  send: (transaction: Transaction, pushes: Push[]) => Promise<void>;
 };
 
 /** `refused` is a permanent failure that is not the token's fault, such as a wrong credential. */

@@ -84,13 +84,17 @@ export async function startPushQueue(context: PushContext, retryDelaySeconds = 3
 
   return {
     register: (session, registration) => saveDeviceToken(database, session, registration, clock.now()),
-    async send(transaction, profileId, message) {
-      const jobs = (await listDeviceTokens(transaction, profileId, clock.now()))
-        .filter((device) => transports.has(device.platform))
-        .map((device): PgBoss.JobInsert<PushJob> => ({
-          name: QUEUE_NAME,
-          data: { profileId, deviceTokenId: device.id, message },
-        }));
+    async send(transaction, pushes) {
+      const profileIds = pushes.map((push) => push.profileId);
+      const devices = await listDeviceTokens(transaction, profileIds, clock.now());
+      const jobs = pushes.flatMap((push) =>
+        devices
+          .filter((device) => device.profileId === push.profileId && transports.has(device.platform))
+          .map((device): PgBoss.JobInsert<PushJob> => ({
+            name: QUEUE_NAME,
+            data: { ...push, deviceTokenId: device.id },
+          })),
+      );
       if (jobs.length > 0) {
         await boss.insert(jobs, { db: createJobExecutor(transaction) });
       }

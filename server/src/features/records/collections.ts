@@ -1,5 +1,6 @@
 import type { RecordTable } from '../../db/record-table.js';
 import * as tables from '../../db/schema/records.js';
+import { listEntryActivities, listExamActivities, listSessionActivities, type Activity } from '../stats/totals.js';
 import type { CollectionName, RecordOf } from './schemas.js';
 
 type ParentReference<Child> = { collection: CollectionName; getId: (record: Child) => string | null };
@@ -7,8 +8,10 @@ type ParentReference<Child> = { collection: CollectionName; getId: (record: Chil
 type Collection<Item> = {
   table: RecordTable;
   parents?: ParentReference<Item>[];
-  /** Returns the day whose totals include the record. */
-  getStatsDate?: (record: Item) => string;
+  /** Returns what the record adds to the cached totals. */
+  listActivities?: (record: Item) => Activity[];
+  /** Returns the date from which the record sets the daily goal. */
+  getGoalDate?: (record: Item) => string;
   /** Returns a client's write with its server-owned fields set, or null when the write is forbidden. */
   authorizeWrite?: (incoming: Item, stored: Item | undefined, ownerId: string) => Item | null;
 };
@@ -34,20 +37,20 @@ export const collections: { [Name in CollectionName]: Collection<RecordOf<Name>>
       return isAllowed ? { ...incoming, role: stored?.role ?? incoming.role } : null;
     },
   },
-  goalRevisions: { table: tables.goalRevisions },
+  goalRevisions: { table: tables.goalRevisions, getGoalDate: (revision) => revision.effectiveDate },
   subjects: { table: tables.subjects },
   topics: { table: tables.topics, parents: [subjectParent] },
   focusSessions: {
     table: tables.focusSessions,
     parents: [subjectParent, topicParent],
-    getStatsDate: (session) => session.localDate,
+    listActivities: listSessionActivities,
   },
   questionEntries: {
     table: tables.questionEntries,
     parents: [subjectParent, topicParent],
-    getStatsDate: (entry) => entry.date,
+    listActivities: listEntryActivities,
   },
-  mockExams: { table: tables.mockExams, getStatsDate: (exam) => exam.date },
+  mockExams: { table: tables.mockExams, listActivities: listExamActivities },
   tasks: {
     table: tables.tasks,
     parents: [subjectParent, topicParent],

@@ -1,20 +1,39 @@
-import { and, eq, sql, type SQL } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
+import { and, eq, getTableColumns, is, sql, type SQL } from 'drizzle-orm';
+import { PgTimestamp, type PgColumn } from 'drizzle-orm/pg-core';
 
-import type { QueryExecutor, Transaction } from '../../db/database.js';
+import type { QueryExecutor } from '../../db/database.js';
 import type { RecordTable } from '../../db/record-table.js';
 import { collections } from './collections.js';
-import { listColumnNames, listExcludedColumns, listFieldSelections, listFieldTypes } from './column-lists.js';
 import type { CollectionName, RecordOf } from './schemas.js';
 
-// Records cross to and from PostgreSQL in the wire format: mapping a batch value by value
-// in Drizzle's query builder costs more than the query itself.
+const ISO_TIMESTAMP_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"';
+
+export type RecordKey = { ownerId: string; id: string };
 
 type RecordQuery = { where?: SQL; orderBy?: PgColumn; limit?: number };
 
+/** Returns the condition that the owner id and the record id in `columns` are one of `keys`. */
+export function matchKeys(columns: [PgColumn, PgColumn], keys: RecordKey[]): SQL {
+  const ownerIds = keys.map((key) => key.ownerId);
+  const ids = keys.map((key) => key.id);
+  return sql`${columns} in (select * from unnest(${sql.param(ownerIds)}::uuid[], ${sql.param(ids)}::uuid[]))`;
+}
+
+/** Selects a record in the wire format: mapping a page value by value in Drizzle costs more than the query itself. */
+function buildFieldSelection(table: RecordTable): SQL {
+  const fields = Object.entries<PgColumn>(getTableColumns(table))
+    .filter(([, column]) => column !== table.ownerId && column !== table.version)
+    .map(([fieldName, column]) =>
+      is(column, PgTimestamp)
+        ? `to_char("${column.name}" at time zone 'UTC', '${ISO_TIMESTAMP_FORMAT}') as "${fieldName}"`
+        : `"${column.name}" as "${fieldName}"`,
+    );
+  return sql.raw(fields.join(', '));
+}
+
 function buildRecordQuery(table: RecordTable, ownerId: string, { where, orderBy, limit }: RecordQuery): SQL {
   return sql`
-    select ${listFieldSelections(table)}
+    select ${buildFieldSelection(table)}
     from ${table}
     where ${and(eq(table.ownerId, ownerId), where)}
     ${orderBy && sql`order by ${orderBy}`}
@@ -70,29 +89,4 @@ export async function findMissingIds(
     missingIds.delete(id);
   }
   return missingIds;
-}
-
-/**
- * Stores `accepted`, whose ids must be distinct, with the versions after `previousVersion`.
- * `replaced` holds the stored records with those ids. Only the write path may call this.
- */
-export async function upsertRecords<Name extends CollectionName>(
-  transaction: Transaction,
-  name: Name,
-  ownerId: string,
-  { accepted, replaced }: Record<'accepted' | 'replaced', RecordOf<Name>[]>,
-  previousVersion: number,
-): Promise<void> {
-  const { table } = collections[name];
-  const statement = sql`
-    insert into ${table} (owner_id, version, ${listColumnNames(table)})
-    select ${ownerId}, ${previousVersion} + row_number() over (), *
-    from json_to_recordset(${JSON.stringify(accepted)}) as (${listFieldTypes(table)})`;
-  // The conflict check costs a further index lookup for each row.
-  if (replaced.length > 0) {
-    statement.append(sql`
-      on conflict (owner_id, id) do update
-      set (version, ${listColumnNames(table)}) = (excluded.version, ${listExcludedColumns(table)})`);
-  }
-  await transaction.execute(statement);
 }

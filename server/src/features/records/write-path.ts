@@ -1,14 +1,18 @@
+import { buildBulkInsert, buildBulkUpsert } from '../../db/bulk-insert.js';
 import type { Transaction } from '../../db/database.js';
 import { ApiError } from '../../http/errors.js';
-import { lockAccount, updateAccount } from '../account/store.js';
+import { incrementSyncVersions, lockAccount, updateAccount } from '../account/store.js';
 import { refreshOpenTasks } from '../coach/open-task-cache.js';
-import { refreshDailyStats } from '../stats/cache.js';
+import { updateCatalogTotals } from '../stats/catalog-cache.js';
+import { updateDailyStats } from '../stats/daily-cache.js';
+import type { Activity, ActivityChanges } from '../stats/totals.js';
 import { addChanges } from './changes.js';
 import { collections } from './collections.js';
 import { COLLECTION_NAMES, type CollectionName, type RecordChanges, type RecordOf, type Rejection } from './schemas.js';
-import { upsertRecords } from './store.js';
-import { planWrite } from './write-plan.js';
+import { planWrite, type WritePlan } from './write-plan.js';
 import { createClientPolicy, serverPolicy, type WritePolicy } from './write-policies.js';
+
+// Only this module writes synced records.
 
 type UnvalidatedChanges = Partial<Record<CollectionName, { id: string }[]>>;
 
@@ -25,15 +29,38 @@ export function createEmptyWriteResult(version: number): WriteResult {
   return { previousVersion: version, version, corrections: {}, rejected: [] };
 }
 
-function getStatsDates<Name extends CollectionName>(name: Name, records: RecordOf<Name>[]): string[] {
-  const { getStatsDate } = collections[name];
-  return getStatsDate ? records.map(getStatsDate) : [];
+function listActivities<Name extends CollectionName>(name: Name, records: RecordOf<Name>[]): Activity[] {
+  const collection = collections[name];
+  return records
+    .filter((record) => record.deletedAt === null)
+    .flatMap((record) => collection.listActivities?.(record) ?? []);
 }
 
-/**
- * The one way to write synced records. Versions are assigned under the account's lock,
- * so they commit in order and a cursor never skips a row.
- */
+function listGoalDates<Name extends CollectionName>(name: Name, records: RecordOf<Name>[]): string[] {
+  const { getGoalDate } = collections[name];
+  return getGoalDate ? records.map(getGoalDate) : [];
+}
+
+/** Stores `accepted` with the versions after `previousVersion`. */
+async function storeRecords(
+  transaction: Transaction,
+  name: CollectionName,
+  ownerId: string,
+  { accepted, replaced }: WritePlan<RecordOf<CollectionName>>,
+  previousVersion: number,
+): Promise<void> {
+  const { table } = collections[name];
+  const rows = accepted.map((record, index) => ({ ownerId, version: previousVersion + index + 1, ...record }));
+  // The conflict check costs a further index lookup for each row.
+  await transaction.execute(
+    replaced.length > 0 ? buildBulkUpsert(table, [table.ownerId, table.id], rows) : buildBulkInsert(table, rows),
+  );
+  if (name === 'tasks' || name === 'taskCompletions') {
+    await refreshOpenTasks(transaction, rows);
+  }
+}
+
+/** Versions are assigned under the account's lock, so they commit in order and a cursor never skips a row. */
 async function writeRecords(
   transaction: Transaction,
   ownerId: string,
@@ -42,33 +69,32 @@ async function writeRecords(
 ): Promise<WriteResult> {
   const { syncVersion } = await lockAccount(transaction, ownerId);
   const result = createEmptyWriteResult(syncVersion);
-  const changedDates = new Set<string>();
-  let hasGoalChanged = false;
+  const activityChanges: ActivityChanges = { added: [], removed: [] };
+  const changedGoalDates: string[] = [];
 
   for (const name of COLLECTION_NAMES) {
     const inputs = changes[name] ?? [];
     if (inputs.length === 0) {
       continue;
     }
-    const { accepted, replaced, corrections, rejected } = await planWrite(transaction, name, ownerId, inputs, policy);
+    const plan = await planWrite(transaction, name, ownerId, inputs, policy);
+    const { accepted, replaced, corrections, rejected } = plan;
     addChanges(result.corrections, name, corrections);
     result.rejected.push(...rejected);
     if (accepted.length === 0) {
       continue;
     }
-    await upsertRecords(transaction, name, ownerId, { accepted, replaced }, result.version);
+    await storeRecords(transaction, name, ownerId, plan, result.version);
     result.version += accepted.length;
-    getStatsDates(name, [...accepted, ...replaced]).forEach((date) => changedDates.add(date));
-    hasGoalChanged ||= name === 'goalRevisions';
-    if (name === 'tasks' || name === 'taskCompletions') {
-      const taskIds = accepted.map((record) => record.id);
-      await refreshOpenTasks(transaction, ownerId, taskIds);
-    }
+    activityChanges.added.push(...listActivities(name, accepted));
+    activityChanges.removed.push(...listActivities(name, replaced));
+    changedGoalDates.push(...listGoalDates(name, [...accepted, ...replaced]));
   }
 
   if (result.version > result.previousVersion) {
     await updateAccount(transaction, ownerId, { syncVersion: result.version });
-    await refreshDailyStats(transaction, ownerId, [...changedDates], hasGoalChanged);
+    await updateDailyStats(transaction, ownerId, activityChanges, changedGoalDates);
+    await updateCatalogTotals(transaction, ownerId, activityChanges);
   }
   return result;
 }
@@ -101,4 +127,25 @@ export async function writeServerRecords(
   changes: RecordChanges,
 ): Promise<void> {
   assertNoRejection(await writeRecords(transaction, ownerId, changes, serverPolicy));
+}
+
+/**
+ * Creates one record for each of many accounts on the server's authority, in a constant number of queries.
+ * The accounts must be locked, and each record must be valid, new and have its parents.
+ */
+export async function createServerRecords<Name extends 'tasks' | 'notifications'>(
+  transaction: Transaction,
+  name: Name,
+  recordsByOwnerId: Map<string, RecordOf<Name>>,
+): Promise<void> {
+  const versionsByOwnerId = await incrementSyncVersions(transaction, [...recordsByOwnerId.keys()]);
+  const rows = [...recordsByOwnerId].map(([ownerId, record]: [string, RecordOf<CollectionName>]) => ({
+    ownerId,
+    version: versionsByOwnerId.get(ownerId),
+    ...record,
+  }));
+  await transaction.execute(buildBulkInsert(collections[name].table, rows));
+  if (name === 'tasks') {
+    await refreshOpenTasks(transaction, rows);
+  }
 }

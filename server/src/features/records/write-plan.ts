@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import type { Transaction } from '../../db/database.js';
 import { collections } from './collections.js';
 import { getRecordSchema, type CollectionName, type RecordOf, type Rejection } from './schemas.js';
@@ -13,12 +15,21 @@ export type WritePlan<Item> = {
   rejected: Rejection[];
 };
 
+type RecordSchemas<Names extends CollectionName> = { [Name in Names]?: z.ZodType<RecordOf<Name>> };
+
+const compiledSchemas: RecordSchemas<CollectionName> = {};
+
+function getCompiledSchema<Name extends CollectionName>(name: Name): z.ZodType<RecordOf<Name>> {
+  const schemas: RecordSchemas<Name> = compiledSchemas;
+  return (schemas[name] ??= z.compile(getRecordSchema(name)));
+}
+
 /** Validates `inputs`. Of several records with one id, only the newest is returned. */
 function parseRecords<Name extends CollectionName>(
   name: Name,
   inputs: { id: string }[],
 ): { records: RecordOf<Name>[]; rejected: Rejection[] } {
-  const schema = getRecordSchema(name);
+  const schema = getCompiledSchema(name);
   const recordsById = new Map<string, RecordOf<Name>>();
   const rejected: Rejection[] = [];
   for (const input of inputs) {

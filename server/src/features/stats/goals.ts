@@ -1,7 +1,9 @@
+import { secondsToMinutes } from 'date-fns';
 import { and, eq, isNull } from 'drizzle-orm';
 
 import type { QueryExecutor } from '../../db/database.js';
 import { goalRevisions } from '../../db/schema/index.js';
+import type { Totals } from './totals.js';
 
 export type Goal = { effectiveDate: string; dailyMinutesGoal: number; dailyQuestionsGoal: number };
 
@@ -15,8 +17,10 @@ export function listGoalRevisions(executor: QueryExecutor, ownerId: string): Pro
     .orderBy(effectiveDate, goalRevisions.updatedAt, goalRevisions.id);
 }
 
-/** Judges `day` by the goal in force on its date; days before the first of the sorted `goals` use the first. */
-export function isGoalMet(day: { date: string; minutes: number; questions: number }, goals: Goal[]): boolean {
-  const goal = goals.findLast(({ effectiveDate }) => effectiveDate <= day.date) ?? goals[0];
-  return goal !== undefined && day.minutes >= goal.dailyMinutesGoal && day.questions >= goal.dailyQuestionsGoal;
+/** Judges `totals` by the goal in force on `date`; days before the first of the sorted `goals` use the first. */
+export function isGoalMet(date: string, { workSeconds, solved }: Totals, goals: Goal[]): boolean {
+  const goal = goals.findLast(({ effectiveDate }) => effectiveDate <= date) ?? goals[0];
+  return (
+    goal !== undefined && secondsToMinutes(workSeconds) >= goal.dailyMinutesGoal && solved >= goal.dailyQuestionsGoal
+  );
 }

@@ -1,3 +1,4 @@
+import { secondsToMinutes } from 'date-fns';
 import { and, between, eq, lte, max } from 'drizzle-orm';
 
 import type { AppContext } from '../../context.js';
@@ -20,11 +21,11 @@ export async function getDailyStatsReport(
 ): Promise<DailyStatsReport> {
   const { timezone } = await getAccount(database, ownerId);
   const today = getLocalDate(clock.now(), timezone);
-  const { date, minutes, questions, correct, goalMet, streakLength } = dailyStats;
+  const { date, workSeconds, solved, correct, streakLength } = dailyStats;
   const matchesOwner = eq(dailyStats.ownerId, ownerId);
 
-  const days = await database
-    .select({ date, minutes, questions, correct, goalMet })
+  const cachedDays = await database
+    .select({ date, workSeconds, solved, correct, streakLength })
     .from(dailyStats)
     .where(and(matchesOwner, between(date, from, to)))
     .orderBy(date);
@@ -37,6 +38,13 @@ export async function getDailyStatsReport(
     .from(dailyStats)
     .where(and(matchesOwner, lte(date, today)));
 
+  const days = cachedDays.map((day) => ({
+    date: day.date,
+    minutes: secondsToMinutes(day.workSeconds),
+    questions: day.solved,
+    correct: day.correct,
+    goalMet: day.streakLength > 0,
+  }));
   return {
     days: days.filter((day) => day.minutes > 0 || day.questions > 0),
     today,

@@ -21,6 +21,51 @@ CREATE TABLE "sign_in_codes" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "coach_links" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"coach_id" uuid NOT NULL,
+	"student_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "device_tokens" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"profile_id" uuid NOT NULL,
+	"auth_token_hash" text NOT NULL,
+	"token" text NOT NULL,
+	"platform" text NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "device_tokens_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
+CREATE TABLE "invite_codes" (
+	"code" text PRIMARY KEY NOT NULL,
+	"student_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"used_at" timestamp (3) with time zone,
+	CONSTRAINT "invite_codes_student_id_unique" UNIQUE("student_id")
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"link_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "messages_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"sender_id" uuid NOT NULL,
+	"body" text NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	"read_at" timestamp (3) with time zone,
+	CONSTRAINT "messages_link_id_id_pk" PRIMARY KEY("link_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "open_tasks" (
+	"owner_id" uuid NOT NULL,
+	"task_id" uuid NOT NULL,
+	"created_by" uuid NOT NULL,
+	"due_date" date,
+	CONSTRAINT "open_tasks_owner_id_task_id_pk" PRIMARY KEY("owner_id","task_id")
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
@@ -230,18 +275,38 @@ CREATE TABLE "topics" (
 	CONSTRAINT "topics_owner_id_id_pk" PRIMARY KEY("owner_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "catalog_totals" (
+	"owner_id" uuid NOT NULL,
+	"work_seconds" bigint NOT NULL,
+	"session_count" bigint NOT NULL,
+	"solved" bigint NOT NULL,
+	"correct" bigint NOT NULL,
+	"blank_count" bigint NOT NULL,
+	"id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	CONSTRAINT "catalog_totals_owner_id_id_kind_pk" PRIMARY KEY("owner_id","id","kind")
+);
+--> statement-breakpoint
 CREATE TABLE "daily_stats" (
 	"owner_id" uuid NOT NULL,
-	"date" date NOT NULL,
-	"minutes" bigint NOT NULL,
-	"questions" bigint NOT NULL,
+	"work_seconds" bigint NOT NULL,
+	"session_count" bigint NOT NULL,
+	"solved" bigint NOT NULL,
 	"correct" bigint NOT NULL,
-	"goal_met" boolean NOT NULL,
+	"blank_count" bigint NOT NULL,
+	"date" date NOT NULL,
 	"streak_length" integer NOT NULL,
 	CONSTRAINT "daily_stats_owner_id_date_pk" PRIMARY KEY("owner_id","date")
 );
 --> statement-breakpoint
 ALTER TABLE "auth_tokens" ADD CONSTRAINT "auth_tokens_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "coach_links" ADD CONSTRAINT "coach_links_coach_id_accounts_id_fk" FOREIGN KEY ("coach_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "coach_links" ADD CONSTRAINT "coach_links_student_id_accounts_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_profile_id_accounts_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_auth_token_hash_auth_tokens_token_hash_fk" FOREIGN KEY ("auth_token_hash") REFERENCES "public"."auth_tokens"("token_hash") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invite_codes" ADD CONSTRAINT "invite_codes_student_id_accounts_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_link_id_coach_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."coach_links"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "open_tasks" ADD CONSTRAINT "open_tasks_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cards" ADD CONSTRAINT "deck_id_fk" FOREIGN KEY ("owner_id","deck_id") REFERENCES "public"."decks"("owner_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "decks" ADD CONSTRAINT "decks_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "decks" ADD CONSTRAINT "topic_id_fk" FOREIGN KEY ("owner_id","topic_id") REFERENCES "public"."topics"("owner_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -261,8 +326,17 @@ ALTER TABLE "tasks" ADD CONSTRAINT "tasks_owner_id_accounts_id_fk" FOREIGN KEY (
 ALTER TABLE "tasks" ADD CONSTRAINT "subject_id_fk" FOREIGN KEY ("owner_id","subject_id") REFERENCES "public"."subjects"("owner_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tasks" ADD CONSTRAINT "topic_id_fk" FOREIGN KEY ("owner_id","topic_id") REFERENCES "public"."topics"("owner_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "topics" ADD CONSTRAINT "subject_id_fk" FOREIGN KEY ("owner_id","subject_id") REFERENCES "public"."subjects"("owner_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "catalog_totals" ADD CONSTRAINT "catalog_totals_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "daily_stats" ADD CONSTRAINT "daily_stats_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "auth_tokens_account_id_index" ON "auth_tokens" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "coach_links_coach_id_index" ON "coach_links" USING btree ("coach_id");--> statement-breakpoint
+CREATE INDEX "coach_links_student_id_index" ON "coach_links" USING btree ("student_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "coach_links_coach_id_student_id_index" ON "coach_links" USING btree ("coach_id","student_id") WHERE status = 'active';--> statement-breakpoint
+CREATE INDEX "device_tokens_profile_id_index" ON "device_tokens" USING btree ("profile_id");--> statement-breakpoint
+CREATE INDEX "device_tokens_auth_token_hash_index" ON "device_tokens" USING btree ("auth_token_hash");--> statement-breakpoint
+CREATE INDEX "messages_link_id_sequence_index" ON "messages" USING btree ("link_id","sequence");--> statement-breakpoint
+CREATE INDEX "messages_link_id_index" ON "messages" USING btree ("link_id") WHERE read_at is null;--> statement-breakpoint
+CREATE INDEX "open_tasks_created_by_index" ON "open_tasks" USING btree ("created_by");--> statement-breakpoint
 CREATE UNIQUE INDEX "cards_owner_id_version_index" ON "cards" USING btree ("owner_id","version") WHERE version is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "decks_owner_id_version_index" ON "decks" USING btree ("owner_id","version") WHERE version is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "focus_sessions_owner_id_version_index" ON "focus_sessions" USING btree ("owner_id","version") WHERE version is not null;--> statement-breakpoint
@@ -271,12 +345,18 @@ CREATE UNIQUE INDEX "goal_revisions_owner_id_version_index" ON "goal_revisions" 
 CREATE UNIQUE INDEX "mock_exams_owner_id_version_index" ON "mock_exams" USING btree ("owner_id","version") WHERE version is not null;--> statement-breakpoint
 CREATE INDEX "mock_exams_owner_id_date_index" ON "mock_exams" USING btree ("owner_id","date") WHERE deleted_at is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_owner_id_version_index" ON "notifications" USING btree ("owner_id","version") WHERE version is not null;--> statement-breakpoint
+CREATE INDEX "notifications_task_index" ON "notifications" USING btree ("owner_id",(parameters ->> 'taskId')) WHERE parameters ->> 'taskId' is not null;--> statement-breakpoint
+CREATE INDEX "notifications_unread_thread_index" ON "notifications" USING btree ("owner_id",(parameters ->> 'linkId')) WHERE read_at is null and deleted_at is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "profiles_owner_id_version_index" ON "profiles" USING btree ("owner_id","version") WHERE version is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "question_entries_owner_id_version_index" ON "question_entries" USING btree ("owner_id","version") WHERE version is not null;--> statement-breakpoint
 CREATE INDEX "question_entries_owner_id_date_index" ON "question_entries" USING btree ("owner_id","date") WHERE deleted_at is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "quiz_attempts_owner_id_version_index" ON "quiz_attempts" USING btree ("owner_id","version") WHERE version is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "subjects_owner_id_version_index" ON "subjects" USING btree ("owner_id","version") WHERE version is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "task_completions_owner_id_version_index" ON "task_completions" USING btree ("owner_id","version") WHERE version is not null;--> statement-breakpoint
+CREATE INDEX "task_completions_owner_id_done_at_index" ON "task_completions" USING btree ("owner_id","done_at") WHERE deleted_at is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "tasks_owner_id_version_index" ON "tasks" USING btree ("owner_id","version") WHERE version is not null;--> statement-breakpoint
-CREATE INDEX "tasks_created_by_index" ON "tasks" USING btree ("created_by");--> statement-breakpoint
-CREATE UNIQUE INDEX "topics_owner_id_version_index" ON "topics" USING btree ("owner_id","version") WHERE version is not null;
+CREATE INDEX "tasks_created_by_created_at_index" ON "tasks" USING btree ("created_by","created_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "topics_owner_id_version_index" ON "topics" USING btree ("owner_id","version") WHERE version is not null;--> statement-breakpoint
+INSERT INTO "sync_epoch" ("epoch") VALUES (gen_random_uuid());--> statement-breakpoint
+-- Every request increments a counter. Unlogged, that write waits for no disk flush; a crash only resets the counters.
+ALTER TABLE "rate_limits" SET UNLOGGED;
