@@ -22,7 +22,10 @@ export default defineConfig(
     rules: {
       'no-restricted-imports': [
         'error',
-        { paths: Object.keys(manifest.devDependencies), patterns: [{ regex: '/(dev|test|benchmarks)/', message: 'Production code must not import tooling.' }] },
+        {
+          paths: Object.keys(manifest.devDependencies),
+          patterns: [{ regex: '/(dev|test|benchmarks)/', message: 'Production code must not import tooling.' }],
+        },
       ],
     },
   },

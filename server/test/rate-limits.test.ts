@@ -75,3 +75,18 @@ test('the request limit of one account leaves other accounts alone', async () =>
 
   expect([limitedResponse.status, otherResponse.status]).toEqual([429, 200]);
 });
+
+test.each([
+  ['2001:db8:0:1::1', '2001:DB8:0:1:ffff::2', 1],
+  ['2001:db8:0:1::1', '2001:db8:0:2::1', 2],
+  ['192.0.2.1', '::ffff:192.0.2.1', 1],
+  ['::ffff:192.0.2.1', '::ffff:192.0.2.2', 2],
+  ['192.0.2.1', 'unknown', 2],
+])('the forwarded addresses %s and %s use %i counters', async (firstAddress, secondAddress, expectedCount) => {
+  const body = { email: createEmailAddress(), code: '123456' };
+
+  await supertest(proxiedUrl).post('/auth/verify').set('X-Forwarded-For', firstAddress).send(body).expect(401);
+  await supertest(proxiedUrl).post('/auth/verify').set('X-Forwarded-For', secondAddress).send(body).expect(401);
+
+  expect(await api.database.$count(rateLimits)).toBe(expectedCount);
+});

@@ -45,6 +45,13 @@ async function listServerDecks({ client }) {
   return (await listDeckRecords({ client })).data.records;
 }
 
+async function rotateEpoch() {
+  await promisify(execFile)(process.execPath, ['--import', 'tsx', 'src/commands/rotate-epoch.ts'], {
+    cwd: 'server',
+    env: { ...process.env, DATABASE_URL: server.databaseUrl },
+  });
+}
+
 test('recovers unaided and stores the record once when the API stops during a sync', async () => {
   const account = await createServerAccount(server);
   const device = await connectDevice(server, account);
@@ -67,11 +74,20 @@ test('uploads a synced record that a restored database lacks, once the epoch is 
     { record: buildRecord('decks', { title: 'Newer than the backup' }), syncStatus: 'synced' },
   ]);
 
-  await promisify(execFile)(process.execPath, ['--import', 'tsx', 'src/commands/rotate-epoch.ts'], {
-    cwd: 'server',
-    env: { ...process.env, DATABASE_URL: server.databaseUrl },
-  });
+  await rotateEpoch();
   await device.sync.syncNow();
 
   expect(await listServerDecks(account)).toMatchObject([{ title: 'Newer than the backup' }]);
+});
+
+test('one run uploads a pending record whose parent a restored database lacks', async () => {
+  const device = await connectDevice(server, await createServerAccount(server));
+  const deck = buildRecord('decks');
+  device.store.putRows('decks', [{ record: deck, syncStatus: 'synced' }]);
+  device.records.createRecord('cards', buildRecord('cards', { deckId: deck.id }));
+
+  await rotateEpoch();
+  await device.sync.syncNow();
+
+  expect(selectUnsyncedRows(device.store.getState())).toEqual([]);
 });

@@ -99,3 +99,19 @@ test('discarding a refused edit restores the version on the server', async () =>
 
   expect(listRecords(phone, 'subjects')).toMatchObject([{ name: 'Mathematics' }]);
 });
+
+test('a discard during a request restores the version on the server in the same run', async () => {
+  const { phone } = await connectTwoDevices();
+  renameSubject(phone, '');
+  await phone.sync.syncNow();
+  const onResponse = jest.fn((response) => response);
+  onResponse.mockImplementationOnce((response) => {
+    discardRefusedRow(phone.store, selectUnsyncedRows(phone.store.getState())[0]);
+    return response;
+  });
+  phone.client.instance.interceptors.response.use(onResponse);
+
+  await phone.sync.syncNow();
+
+  expect(listRecords(phone, 'subjects')).toMatchObject([{ name: 'Mathematics' }]);
+});

@@ -78,3 +78,15 @@ test('activities are summed by date, subject and topic within the range', async 
     { date: TODAY, subjectId: null, topicId: null, ...EXAM_TOTALS },
   ]);
 });
+
+test('an entry that moves to another subject takes its totals along', async () => {
+  const { coach, student, records, path } = await linkStudentWithRecords();
+  const subject = buildRecord('subjects');
+  const movedEntry = { ...records.questionEntries[0], subjectId: subject.id, topicId: null, updatedAt: AFTER_CREATION };
+  await student.sync({ subjects: [subject], questionEntries: [movedEntry] });
+
+  const { body } = await coach.http.get(path);
+
+  expect(body.totalsBySubject).toContainEqual({ ...TOPIC_TOTALS, key: subject.id, workSeconds: 0, sessionCount: 0 });
+  expect(body.totalsByTopic).toMatchObject([{ ...TOPIC_TOTALS, solved: 0, correct: 0, blankCount: 0 }]);
+});

@@ -61,6 +61,25 @@ test('a retried assignment to two students keeps one task each and notifies nobo
   expect(api.sentPushes).toHaveLength(expectedPushCount);
 });
 
+test("one assignment reaches each student's next sync with that student's own topic", async () => {
+  const { coach, student } = await signInLinkedPair(api);
+  const otherStudent = await signInStudent(api);
+  await linkUsers(coach, otherStudent);
+  const { cursor } = await student.sync({ subjects: [subject], topics: [topic] });
+  const { cursor: otherCursor } = await otherStudent.sync({
+    subjects: [{ ...subject, id: otherSubjectId }],
+    topics: [{ ...topic, id: otherTopicId, subjectId: otherSubjectId }],
+    decks: [buildRecord('decks')],
+  });
+
+  await coach.http.post('/coach/tasks').send(buildAssignment([student, otherStudent], { subject, topic }));
+
+  expect([await student.sync({}, cursor), await otherStudent.sync({}, otherCursor)]).toMatchObject([
+    { changes: { tasks: [{ topicId: topic.id }], notifications: [{ kind: 'task_assigned' }] } },
+    { changes: { tasks: [{ topicId: otherTopicId }], notifications: [{ kind: 'task_assigned' }] } },
+  ]);
+});
+
 test('an assignment that includes an unlinked student reaches nobody', async () => {
   const { coach, student } = await signInLinkedPair(api);
 

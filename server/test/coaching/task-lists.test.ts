@@ -107,3 +107,23 @@ test('the progress of a done task leaves out later entries', async () => {
 
   expect(body.tasks).toMatchObject([{ status: 'done', solvedCount: 20 }]);
 });
+
+test.each([
+  [{}, ['done today', 'open']],
+  [{ doneSince: '2026-12-01T00:00:00Z' }, ['done in December', 'done today', 'open']],
+])("a student's list with the query %j holds %j", async (query, expectedTitles) => {
+  const { coach, student } = await signInLinkedPair(api);
+  const oldTask = buildRecord('tasks', { title: 'done in December', createdAt: '2026-11-03T00:00:00Z' });
+  const recentTask = buildRecord('tasks', { title: 'done today', createdAt: '2026-11-02T00:00:00Z' });
+  await student.sync({
+    tasks: [oldTask, recentTask, buildRecord('tasks', { title: 'open', createdAt: '2026-11-01T00:00:00Z' })],
+    taskCompletions: [
+      buildRecord('taskCompletions', { id: oldTask.id, doneAt: '2026-12-01T00:00:00Z' }),
+      buildRecord('taskCompletions', { id: recentTask.id }),
+    ],
+  });
+
+  const { body } = await coach.http.get(`/coach/students/${student.accountId}/tasks`).query(query);
+
+  expect(body.tasks).toMatchObject(expectedTitles.map((title) => ({ title })));
+});

@@ -133,3 +133,15 @@ test("the response carries the server's time", async () => {
 
   expect(serverTime).toMatch(/^2027-02-01T10:\d\d:\d\d\.\d{3}Z$/);
 });
+
+test.each(['NULL', '{a,"b"}', ' \\" \\\\ ', "'; --", '🙂\n\t'])('the text %j is pulled unchanged', async (text) => {
+  const user = await api.signIn();
+  const changes = {
+    subjects: [buildRecord('subjects', { name: text })],
+    notifications: [buildRecord('notifications', { parameters: { title: text } })],
+  };
+
+  await user.sync(changes);
+
+  expect((await user.sync()).changes).toEqual(changes);
+});

@@ -1,4 +1,4 @@
-import { QueryObserver } from '@tanstack/react-query';
+import { focusManager, QueryObserver } from '@tanstack/react-query';
 
 import { getRetryDelayMs } from '@/lib/retry-delay';
 import type { Services } from '@/services/create-services';
@@ -41,15 +41,21 @@ export function startSyncScheduler({ sync, store, account, queryClient }: Servic
   }
 
   let debounceTimeout: ReturnType<typeof setTimeout> | undefined;
-  const unsubscribe = store.subscribe((state, previousState) => {
+  const unsubscribeFromStore = store.subscribe((state, previousState) => {
     if (state.tables === previousState.tables) return;
     clearTimeout(debounceTimeout);
     debounceTimeout = setTimeout(syncNewEdits, CHANGE_DEBOUNCE_MS);
   });
 
+  // The debounce timer does not fire in a suspended app.
+  const unsubscribeFromFocus = focusManager.subscribe((isFocused) => {
+    if (!isFocused) syncNewEdits();
+  });
+
   return () => {
     clearTimeout(debounceTimeout);
-    unsubscribe();
+    unsubscribeFromStore();
+    unsubscribeFromFocus();
     stopObserving();
   };
 }

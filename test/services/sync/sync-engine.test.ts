@@ -75,6 +75,15 @@ test('drops a response that arrives after sign-out', async () => {
   expect(selectRecords(services.store.getState(), 'subjects')).toEqual([]);
 });
 
+test('an offline sign-out leaves no failure status for the next account', async () => {
+  const { sync, account } = await createTestServices();
+  await expect(sync.syncNow()).rejects.toThrow();
+
+  await account.closeSession();
+
+  expect(sync.status.getState()).toMatchObject({ failureCount: 0, isServerUnreachable: false });
+});
+
 test('keeps each request under 1 MB', async () => {
   const { sync, store, apiRequests } = await createTestServices({ api: {} });
   const item = { question: '∑'.repeat(300), options: Array(4).fill('∑'.repeat(200)), answerIndex: 0, chosenIndex: 0 };

@@ -26,7 +26,10 @@ beforeEach(() => {
   environmentManager.setIsServer(() => false);
 });
 
-afterEach(() => stopScheduler());
+afterEach(() => {
+  stopScheduler();
+  focusManager.setFocused(undefined);
+});
 
 test('syncs once after a burst of edits', async () => {
   const { records, apiRequests } = await startScheduler();
@@ -55,6 +58,16 @@ test('syncs on return to the foreground', async () => {
   await jest.advanceTimersByTimeAsync(0);
 
   expect(apiRequests).toHaveLength(1);
+});
+
+test('uploads a new edit at once when the app goes to the background', async () => {
+  const { records, apiRequests } = await startScheduler();
+  records.createRecord('decks', { title: 'Optics', topicId: null });
+
+  focusManager.setFocused(false);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(apiRequests).toMatchObject([{ body: { changes: { decks: [{ title: 'Optics' }] } } }]);
 });
 
 test('syncs on reconnect', async () => {
