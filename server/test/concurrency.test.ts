@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 
-import { runTransaction, type Transaction } from '../src/db/database.js';
+import { runTransaction } from '../src/db/database.js';
 import { accounts, signInCodes } from '../src/db/schema/index.js';
 import { lockAccount } from '../src/features/account/store.js';
 import { authenticateRequest, revokeToken } from '../src/features/auth/tokens.js';

@@ -21,7 +21,7 @@ export function WeeklyReportSheet({ student, week, onClose }: Props): ReactEleme
   const { sharing } = useServices().adapters;
   const translator = useTranslator();
   const styles = useStyles();
-  const tasksQuery = useLinkedStudentTasks(student.id);
+  const tasksQuery = useLinkedStudentTasks(student.id, week.weekStart);
   const { t } = translator;
   const report = tasksQuery.data && formatWeeklyReport(translator, { student, week, tasks: tasksQuery.data });
 
