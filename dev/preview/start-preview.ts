@@ -2,7 +2,6 @@ import './preview.css';
 
 import { focusManager } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { TextInput } from 'react-native';
 
 import { createNativeAdapters } from '@/native-adapters';
 import { registerApp } from '@/register-app';
@@ -12,6 +11,7 @@ import { mountDevPanel } from '../panel/mount-dev-panel';
 import { createStandIns } from '../stand-ins/create-stand-ins';
 import type { SharedFile } from '../stand-ins/recording-sharing';
 import { isFrameNeeded, showPhoneFrame } from './phone-frame';
+import { installPolyfills } from './polyfills';
 import { API_URL_KEY, getStandInKey } from './preview-api';
 import { PreviewDateTimePicker } from './PreviewDateTimePicker';
 
@@ -28,8 +28,7 @@ function downloadFile({ fileName, content }: SharedFile): void {
 }
 
 function startApp(apiUrl: string): void {
-  // The bottom sheet's text input calls this method, which react-native-web lacks.
-  Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+  installPolyfills();
 
   const standIns = createStandIns(systemClock);
   for (const [name, { state }] of Object.entries(standIns)) persistState(getStandInKey(name), state);

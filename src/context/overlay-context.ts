@@ -25,5 +25,14 @@ export type Overlays = {
 
 export const OverlayContext = createContext<Overlays | null>(null);
 
+export type SheetStack = {
+  /** Undefined while no sheet is open or a dialog covers them. */
+  topSheetId: string | undefined;
+  /** Puts `sheetId` on top of the stack. Returns a function that removes it. */
+  pushSheet: (sheetId: string) => () => void;
+};
+
+export const SheetStackContext = createContext<SheetStack | null>(null);
+
 /** True below a `Sheet`, where text fields must cooperate with its keyboard handling. */
 export const InsideSheetContext = createContext(false);

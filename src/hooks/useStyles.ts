@@ -1,6 +1,6 @@
-import { memoizeByIdentity } from '@/lib/memoize';
 import { StyleSheet } from 'react-native';
 
+import { memoizeByIdentity } from '@/lib/memoize';
 import type { Theme } from '@/theme/themes';
 
 import { useTheme } from './useTheme';

@@ -1,4 +1,4 @@
-import { getDay, parseISO, type Day } from 'date-fns';
+import { getDay, getHours, getMinutes, parseISO, type Day } from 'date-fns';
 
 import { countDaysBetween, type LocalDate } from '@/lib/local-date';
 
@@ -30,6 +30,7 @@ export type DateFormatters = {
   formatTime: (instantMs: number) => string;
 };
 
+/** An `Intl` formatter keeps the time zone it was created in, so these use UTC and receive the local date or time as UTC. */
 export function createDateFormatters(
   t: Translate,
   deviceLocale: string,
@@ -37,10 +38,14 @@ export function createDateFormatters(
 ): DateFormatters {
   const dateFormats: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
   const hourCycleOption = uses24HourClock === null ? {} : ({ hourCycle: uses24HourClock ? 'h23' : 'h12' } as const);
-  const timeFormat = new Intl.DateTimeFormat(deviceLocale, { hour: 'numeric', minute: '2-digit', ...hourCycleOption });
+  const timeFormat = new Intl.DateTimeFormat(deviceLocale, {
+    hour: 'numeric',
+    minute: '2-digit',
+    timeZone: 'UTC',
+    ...hourCycleOption,
+  });
 
   function formatDate(date: LocalDate, style: DateStyle): string {
-    // `Date.parse` reads a bare date as UTC, so the result does not depend on the zone that the formatter was created in.
     dateFormats[style] ??= new Intl.DateTimeFormat(deviceLocale, { ...DATE_STYLES[style], timeZone: 'UTC' });
     return dateFormats[style].format(Date.parse(date));
   }
@@ -53,6 +58,6 @@ export function createDateFormatters(
       return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'dayMonth' : 'dayMonthYear');
     },
     formatWeekday: (date, width) => t(`common.weekdays.${width}.${WEEKDAY_NAMES[getDay(parseISO(date)) as Day]}`),
-    formatTime: (instantMs) => timeFormat.format(instantMs),
+    formatTime: (instantMs) => timeFormat.format(Date.UTC(2000, 0, 1, getHours(instantMs), getMinutes(instantMs))),
   };
 }

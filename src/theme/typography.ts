@@ -8,13 +8,7 @@ export const FONT_FAMILIES = {
 } as const;
 
 function createTextStyle(weight: keyof typeof FONT_FAMILIES, fontSize: number): TextStyle {
-  // Nunito's "fi" ligature drops the dot, which reads as the Turkish "fı".
-  return {
-    fontFamily: FONT_FAMILIES[weight],
-    fontSize,
-    fontVariant: ['no-common-ligatures'],
-    includeFontPadding: false,
-  };
+  return { fontFamily: FONT_FAMILIES[weight], fontSize, includeFontPadding: false };
 }
 
 export const TEXT_STYLES = {

@@ -11,6 +11,7 @@ import { useResendCooldown } from '@/hooks/auth/useResendCooldown';
 import { useVerifyCode } from '@/hooks/auth/useVerifyCode';
 import { useOverlays } from '@/hooks/useOverlays';
 import { useTranslator } from '@/hooks/useTranslator';
+import { applyCodeInput } from '@/lib/auth/code-input';
 import { extractSignInCode, SIGN_IN_CODE_LENGTH } from '@/lib/parse-input';
 import { getErrorCode } from '@/services/api/api-errors';
 
@@ -28,8 +29,7 @@ export function CodeForm({ email }: Props): ReactElement {
   const [code, setCode] = useState('');
   const isCodeInvalid = getErrorCode(verification.error) === 'invalid_code';
 
-  function changeCode(text: string): void {
-    const nextCode = extractSignInCode(text);
+  function changeCode(nextCode: string): void {
     if (verification.isPending || nextCode === code) return;
     setCode(nextCode);
     verification.reset();
@@ -50,7 +50,11 @@ export function CodeForm({ email }: Props): ReactElement {
     <Card>
       {!isCodeInvalid && <SignInErrorBanner error={verification.error} onRetry={() => verification.mutate(code)} />}
       <SignInErrorBanner error={codeRequest.error} onRetry={resendCode} />
-      <CodeInput code={code} isInvalid={isCodeInvalid} onChangeText={changeCode} />
+      <CodeInput
+        code={code}
+        isInvalid={isCodeInvalid}
+        onChangeText={(text) => changeCode(applyCodeInput(code, text))}
+      />
       {isCodeInvalid && <FieldError message={t('auth.code.invalid')} />}
       <Button
         label={t('auth.code.submit')}
@@ -64,7 +68,7 @@ export function CodeForm({ email }: Props): ReactElement {
           icon="clipboard-outline"
           variant="link"
           isCompact
-          onPress={async () => changeCode(await getStringAsync())}
+          onPress={async () => changeCode(extractSignInCode(await getStringAsync()) || code)}
         />
         <Button
           label={remainingSeconds > 0 ? t('auth.code.resendIn', { count: remainingSeconds }) : t('auth.code.resend')}

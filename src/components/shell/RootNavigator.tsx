@@ -6,12 +6,11 @@ import { useAccountState } from '@/hooks/useAccountState';
 import { useServices } from '@/hooks/useServices';
 import { useStartup } from '@/hooks/useStartup';
 import { useTheme } from '@/hooks/useTheme';
-import { useTranslator } from '@/hooks/useTranslator';
 import { selectAccountPhase } from '@/services/account/account-phase';
 
-import { MessageScreen } from './MessageScreen';
 import { NotificationTapRouter } from './NotificationTapRouter';
 import { ROUTE_GROUPS } from './route-names';
+import { StorageErrorScreen } from './StorageErrorScreen';
 import { StudentAlerts } from './StudentAlerts';
 
 /**
@@ -20,23 +19,13 @@ import { StudentAlerts } from './StudentAlerts';
  */
 export function RootNavigator(): ReactElement | null {
   const { account } = useServices();
-  const { t } = useTranslator();
   const { colors } = useTheme();
   const startupStatus = useStartup();
   const phase = useAccountState(selectAccountPhase);
   const isTokenExpired = useStore(account.status, (status) => status.isTokenExpired);
 
   if (startupStatus === 'loading') return null;
-  if (startupStatus === 'failed') {
-    const action = { label: t('common.retry'), onPress: () => void account.restoreSession() };
-    return (
-      <MessageScreen
-        title={t('common.recovery.readTitle')}
-        message={t('common.recovery.readMessage')}
-        action={action}
-      />
-    );
-  }
+  if (startupStatus === 'failed') return <StorageErrorScreen />;
 
   return (
     <>

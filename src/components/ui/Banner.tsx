@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { createStylesHook } from '@/hooks/useStyles';
 import { useTheme } from '@/hooks/useTheme';
 import { RADII, SPACE } from '@/theme/metrics';
@@ -16,10 +17,11 @@ type Props = { icon: IconName; message: string; color?: ColorName; action?: { la
 export function Banner({ icon, message, color = 'streak', action }: Props): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
+  useAnnouncement(message);
   return (
     <Row style={[styles.banner, { borderColor: applyOpacity(colors[color], 0.45) }]}>
       <Icon name={icon} color={color} />
-      <Text variant="caption" role="alert" aria-live="polite" style={styles.message}>
+      <Text variant="caption" role="alert" style={styles.message}>
         {message}
       </Text>
       {action && <Button {...action} variant="link" isCompact style={styles.action} />}

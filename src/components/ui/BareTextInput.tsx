@@ -7,7 +7,10 @@ import { useTheme } from '@/hooks/useTheme';
 import { applyOpacity } from '@/theme/themes';
 import { TEXT_STYLES } from '@/theme/typography';
 
-type Props = TextInputProps & { ref?: (input: Pick<TextInput, 'focus'> | null | undefined) => void };
+/** A form passes it to focus, and so scroll to, its first invalid field. */
+export type InputRef = (input: Pick<TextInput, 'focus'> | null | undefined) => void;
+
+type Props = TextInputProps & { ref?: InputRef };
 
 /** A themed input without a frame. Inside a sheet it lifts the sheet above the keyboard. */
 export function BareTextInput({ style, ...props }: Props): ReactElement {

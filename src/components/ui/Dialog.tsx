@@ -1,22 +1,20 @@
 import type { ReactElement } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { DialogOptions } from '@/context/overlay-context';
-import { createStylesHook } from '@/hooks/useStyles';
 import { useTranslator } from '@/hooks/useTranslator';
 import { RADII, SIZES, SPACE } from '@/theme/metrics';
-import { applyOpacity } from '@/theme/themes';
 
 import { Button } from './Button';
 import { Card } from './Card';
 import { Mascot } from './Mascot';
+import { ModalLayer } from './ModalLayer';
 import { Text } from './Text';
 
 type Props = DialogOptions & { onClose: () => void };
 
 export function Dialog({ title, message, mascotPose, actions, cancelLabel, onCancel, onClose }: Props): ReactElement {
   const { t } = useTranslator();
-  const styles = useStyles();
 
   function closeWith(callback: (() => void) | undefined): void {
     onClose();
@@ -24,15 +22,8 @@ export function Dialog({ title, message, mascotPose, actions, cancelLabel, onCan
   }
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={() => closeWith(onCancel)}
-    >
-      <ScrollView style={styles.scrim} contentContainerStyle={styles.content}>
+    <ModalLayer title={title} onRequestClose={() => closeWith(onCancel)}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <Card style={styles.card}>
           <View style={styles.texts}>
             {mascotPose && <Mascot pose={mascotPose} size={88} />}
@@ -49,12 +40,11 @@ export function Dialog({ title, message, mascotPose, actions, cancelLabel, onCan
           <Button label={cancelLabel ?? t('common.cancel')} variant="plain" onPress={() => closeWith(onCancel)} />
         </Card>
       </ScrollView>
-    </Modal>
+    </ModalLayer>
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
-  scrim: { backgroundColor: applyOpacity(colors.scrim, 0.62) },
+const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     alignItems: 'center',
@@ -71,4 +61,4 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: RADII.sheet,
   },
   texts: { alignItems: 'center', gap: SPACE.sm, paddingTop: SPACE.xs, paddingBottom: SPACE.md },
-}));
+});

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { SPACE } from '@/theme/metrics';
 
 import { Icon } from './Icon';
@@ -10,11 +11,12 @@ import { Text } from './Text';
 type Props = { message: string | undefined };
 
 export function FieldError({ message }: Props): ReactElement | null {
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <Row gap={SPACE.xs}>
       <Icon name="alert-circle" size={16} color="danger" />
-      <Text variant="caption" color="danger" role="alert" aria-live="polite" style={styles.message}>
+      <Text variant="caption" color="danger" role="alert" style={styles.message}>
         {message}
       </Text>
     </Row>

@@ -14,8 +14,9 @@ export function FormNumberStepper<Input extends FieldValues, Output>({
   name,
   ...props
 }: Props<Input, Output>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
-  return (
-    <NumberStepper value={field.value} onChange={field.onChange} errorMessage={fieldState.error?.message} {...props} />
-  );
+  const {
+    field: { ref, value, onChange },
+    fieldState: { error },
+  } = useController({ control, name });
+  return <NumberStepper ref={ref} value={value} onChange={onChange} errorMessage={error?.message} {...props} />;
 }

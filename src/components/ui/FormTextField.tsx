@@ -14,8 +14,9 @@ export function FormTextField<Input extends FieldValues, Output>({
   name,
   ...props
 }: Props<Input, Output>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
-  return (
-    <TextField value={field.value} onChangeText={field.onChange} errorMessage={fieldState.error?.message} {...props} />
-  );
+  const {
+    field: { ref, value, onChange },
+    fieldState: { error },
+  } = useController({ control, name });
+  return <TextField ref={ref} value={value} onChangeText={onChange} errorMessage={error?.message} {...props} />;
 }

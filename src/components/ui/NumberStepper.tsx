@@ -10,7 +10,7 @@ import { RADII, SPACE } from '@/theme/metrics';
 import type { ColorName } from '@/theme/themes';
 import { TEXT_STYLES } from '@/theme/typography';
 
-import { BareTextInput } from './BareTextInput';
+import { BareTextInput, type InputRef } from './BareTextInput';
 import { FieldError } from './FieldError';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
@@ -26,6 +26,7 @@ export type NumberStepperProps = {
   step?: number;
   color?: ColorName;
   errorMessage?: string;
+  ref?: InputRef;
 };
 
 export function NumberStepper({
@@ -37,6 +38,7 @@ export function NumberStepper({
   step = 1,
   color = 'text',
   errorMessage,
+  ref,
 }: NumberStepperProps): ReactElement {
   const { t } = useTranslator();
   const { colors } = useTheme();
@@ -67,6 +69,7 @@ export function NumberStepper({
             onPress={() => addToValue(-step)}
           />
           <BareTextInput
+            ref={ref}
             aria-label={label}
             value={value}
             onChangeText={onChange}

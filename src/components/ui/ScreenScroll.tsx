@@ -4,10 +4,7 @@ import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-
 
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { useScreenPadding } from '@/hooks/useScreenPadding';
-import { SIZES, SPACE } from '@/theme/metrics';
-
-/** Leaves room for an error line and a button between the focused field and the keyboard. */
-const KEYBOARD_OFFSET = 2 * SIZES.control + SPACE.lg;
+import { KEYBOARD_OFFSET, SPACE } from '@/theme/metrics';
 
 type Props = {
   children: ReactNode;

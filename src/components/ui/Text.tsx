@@ -21,6 +21,8 @@ export function Text({ variant = 'body', color = 'text', isCentered, style, ...p
   const { colors } = useTheme();
   return (
     <NativeText
+      // Unlike `View`, React Native's `Text` ignores `aria-live`.
+      accessibilityLiveRegion={props['aria-live'] === 'polite' ? 'polite' : undefined}
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
       style={[TEXT_STYLES[variant], { color: colors[color] }, isCentered && { textAlign: 'center' }, style]}
       {...props}

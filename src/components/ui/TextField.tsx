@@ -4,7 +4,7 @@ import { View, type TextInputProps } from 'react-native';
 import { createStylesHook } from '@/hooks/useStyles';
 import { RADII, SIZES, SPACE } from '@/theme/metrics';
 
-import { BareTextInput } from './BareTextInput';
+import { BareTextInput, type InputRef } from './BareTextInput';
 import { FieldError } from './FieldError';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -18,6 +18,7 @@ export type TextFieldProps = Omit<TextInputProps, 'onFocus' | 'onBlur'> & {
   icon?: IconName;
   trailing?: ReactNode;
   errorMessage?: string;
+  ref?: InputRef;
 };
 
 export function TextField({

@@ -32,10 +32,17 @@ export const auth = {
     message: 'Bringing your account to this phone.',
     progress: 'Download progress',
   },
+  reset: {
+    action: 'Download my data again',
+    title: 'Clear this phone’s copy?',
+    message: 'You’ll sign in again, and everything that has synced comes back. Anything that hasn’t will be lost.',
+    confirm: 'Clear and sign out',
+  },
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',
     synced: 'Everything is synced. Your data leaves this phone and returns when you sign in.',
+    activeBlock: 'The time on your timer isn’t saved yet. Stop the timer first to keep it.',
     unsynced: {
       one: '%{count} record hasn’t synced yet. If you sign out now, it will be lost.',
       other: '%{count} records haven’t synced yet. If you sign out now, they will be lost.',

@@ -31,10 +31,17 @@ export const auth: Translation<typeof english> = {
     banner: 'Eşitleme için yeniden giriş yap. Çalışmaların bu telefonda duruyor.',
   },
   firstSync: { title: 'Hazırlanıyor', message: 'Hesabını bu telefona getiriyoruz.', progress: 'İndirme durumu' },
+  reset: {
+    action: 'Verileri yeniden indir',
+    title: 'Bu telefondaki kopya silinsin mi?',
+    message: 'Yeniden giriş yapınca eşitlenmiş olan her şey geri gelir. Eşitlenmemiş kayıtlar kaybolur.',
+    confirm: 'Sil ve çıkış yap',
+  },
   signOut: {
     action: 'Çıkış yap',
     title: 'Çıkış yapılsın mı?',
     synced: 'Her şey eşitlendi. Veriler bu telefondan silinir, giriş yapınca geri gelir.',
+    activeBlock: 'Sayaçtaki süre henüz kaydedilmedi. Kaybolmaması için önce sayacı bitir.',
     unsynced: '%{count} kayıt henüz eşitlenmedi. Şimdi çıkış yapılırsa kaybolur.',
   },
 };

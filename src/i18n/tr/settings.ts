@@ -23,8 +23,8 @@ export const settings: Translation<typeof english> = {
   notifications: {
     title: 'Bildirimler',
     granted: 'Açık',
-    undetermined: 'Henüz açılmadı. Buradan izin verilebilir.',
-    denied: 'Kapalı; uyarılar yalnızca Tane açıkken görünür. Buradan telefon ayarlarına gidilerek açılabilir.',
+    undetermined: 'Henüz açılmadı. İzin vermek için dokun.',
+    denied: 'Kapalı; uyarılar yalnızca Tane açıkken görünür. Telefon ayarlarından açmak için dokun.',
   },
   role: {
     title: 'Rol',
@@ -80,7 +80,7 @@ export const settings: Translation<typeof english> = {
     title: 'Gizlilik',
     summary: 'Neler saklanır, kimler görür',
     headline: 'Verileriniz size aittir',
-    promise: 'Tane’de reklam ve izleme yoktur.',
+    promise: 'Tane’de reklam ve takip yazılımı yoktur.',
     device: {
       title: 'Bu telefonda',
       body: 'Tane’nin çevrimdışı da çalışması için verilerinizin bir kopyası tutulur. Çıkış yaptığınızda silinir.',

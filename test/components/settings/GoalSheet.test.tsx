@@ -20,6 +20,5 @@ test('asks before discarding a selected preset', async () => {
   await advanceTime(0);
   fireEvent.press(screen.getByLabelText('Close'));
 
-  // The dialog is a sibling of the modal sheet in Jest's tree, where that counts as hidden.
-  expect(await screen.findByText('Discard your changes?', { includeHiddenElements: true })).toBeOnTheScreen();
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
