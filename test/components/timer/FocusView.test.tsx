@@ -17,6 +17,7 @@ test('one tap on Today starts a block and opens the timer', async () => {
   const { services, getPathname } = await renderApp('/student/today', ACCOUNT);
 
   await pressButton('Start focus');
+  await pressButton('Not now');
 
   expect(await screen.findByText('Break at 10:25')).toBeOnTheScreen();
   expect(getPathname()).toBe('/student/focus');
@@ -44,6 +45,7 @@ test('leads to the system settings when notifications are denied', async () => {
 
 test('the start link starts a block from a cold start, and again each time it is opened', async () => {
   const { services, advanceTime } = await renderApp('/student/focus?action=start', ACCOUNT);
+  await pressButton('Not now');
   await screen.findByText('Break at 10:25');
   await advanceTime(HOUR_MS);
 
