@@ -1,9 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { selectGoalHistory, selectProfile, selectSubjects } from '@/services/storage/record-selectors';
 import { selectUnsyncedRows } from '@/services/sync/upload-queue';
 
+import { mockBackButton } from '../../support/back-button';
 import { renderApp } from '../../support/render-app';
 import { DAY_MS } from '../../support/test-time';
 
@@ -90,10 +90,10 @@ test('stops offering the default exam date once it has passed', async () => {
 });
 
 test('returns to the typed name on a hardware back press', async () => {
-  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  const pressBackButton = mockBackButton();
   await renderExamStep();
 
-  await act(async () => addEventListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 }));
+  await pressBackButton();
 
   expect(screen.getByLabelText('Your name')).toHaveDisplayValue(/Elif Yılmaz/);
 });
