@@ -9,8 +9,8 @@ import type { CardRating } from '@/lib/decks/card-schedule';
 import type { Flashcard } from '@/lib/records';
 import { SPACE } from '@/theme/metrics';
 
-import { FlipCard } from './FlipCard';
 import { RatingButtons } from './RatingButtons';
+import { ReviewCardStack } from './ReviewCardStack';
 
 type Props = { card: Flashcard; followingCardCount: number; onRate: (rating: CardRating) => void };
 
@@ -28,7 +28,7 @@ export function ReviewStep({ card, followingCardCount, onRate }: Props): ReactEl
 
   return (
     <View style={[styles.step, padding]}>
-      <FlipCard card={card} isFlipped={isFlipped} followingCardCount={followingCardCount} onFlip={flipCard} />
+      <ReviewCardStack card={card} isFlipped={isFlipped} followingCardCount={followingCardCount} onFlip={flipCard} />
       <View style={styles.actions}>
         {flipCount === 0 ? (
           <Button label={t('decks.review.showAnswer')} onPress={flipCard} />

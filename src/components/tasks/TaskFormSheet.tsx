@@ -1,9 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 
-import { Button } from '@/components/ui/Button';
-import { Row } from '@/components/ui/Row';
+import { SaveButtonRow } from '@/components/ui/SaveButtonRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useTaskForm } from '@/hooks/tasks/useTaskForm';
 import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
@@ -42,22 +40,11 @@ export function TaskFormSheet({ task, onClose }: Props): ReactElement {
   return (
     <Sheet title={t(task ? 'tasks.editTitle' : 'tasks.add')} hasUnsavedChanges={formState.isDirty} onClose={onClose}>
       <TaskFormFields control={control} />
-      <Row>
-        {task && (
-          <Button
-            label={t('common.delete')}
-            accessibilityLabel={t('tasks.delete')}
-            icon="trash"
-            variant="danger"
-            onPress={deleteOwnTask}
-          />
-        )}
-        <Button label={t('common.save')} onPress={handleSubmit(saveValues)} style={styles.saveButton} />
-      </Row>
+      <SaveButtonRow
+        onSave={handleSubmit(saveValues)}
+        onDelete={task && deleteOwnTask}
+        deleteLabel={t('tasks.delete')}
+      />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  saveButton: { flex: 1 },
-});

@@ -23,7 +23,7 @@ function getTextVariant(text: string): TextVariant {
 }
 
 /** A card with two faces, on top of the edges of the cards that follow it. */
-export function FlipCard({ card, isFlipped, followingCardCount, onFlip }: Props): ReactElement {
+export function ReviewCardStack({ card, isFlipped, followingCardCount, onFlip }: Props): ReactElement {
   const { t } = useTranslator();
   const styles = useStyles();
   const flipProgress = useAnimatedProgress(isFlipped ? 1 : 0);
