@@ -75,7 +75,9 @@ export function useExamForm({ exam, onSaved }: Options): ExamForm {
     showDialog({
       title: t('common.discard.title'),
       message: t('mockExams.form.typeChange', { examType }),
-      actions: [{ label: t('common.discard.confirm'), variant: 'danger', onPress: () => applyExamType(nextType) }],
+      actions: [
+        { label: t('mockExams.form.confirmTypeChange'), variant: 'danger', onPress: () => applyExamType(nextType) },
+      ],
       cancelLabel: t('common.discard.cancel'),
     });
   }

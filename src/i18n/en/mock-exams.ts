@@ -47,6 +47,7 @@ export const mockExams = {
     hint: 'Leave a test empty if you didn’t take it.',
     tooManyAnswers: 'Correct and wrong together can’t be more than %{max}.',
     testRequired: 'Enter the result of at least one test.',
+    confirmTypeChange: 'Discard and switch',
     typeChange: 'Each exam type is saved on its own. Save the %{examType} results first to keep them.',
   },
 };

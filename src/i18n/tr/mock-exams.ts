@@ -50,6 +50,7 @@ export const mockExams: Translation<typeof english> = {
     hint: 'Çözmediğin testi boş bırakabilirsin.',
     tooManyAnswers: 'Doğru ve yanlış toplamı en fazla %{max} olabilir.',
     testRequired: 'En az bir testin sonucunu gir.',
+    confirmTypeChange: 'Sil ve türü değiştir',
     typeChange: 'Her sınav türü ayrı kaydedilir. Girdiğin %{examType} sonuçlarını kaybetmemek için önce kaydet.',
   },
 };

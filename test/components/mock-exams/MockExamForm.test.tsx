@@ -11,7 +11,7 @@ test('TYT with 30 correct and 8 wrong is saved with a net of 28', async () => {
 
   fireEvent.changeText(await screen.findByLabelText('Turkish: Correct'), '30');
   fireEvent.changeText(screen.getByLabelText('Turkish: Wrong'), '8');
-  fireEvent.press(screen.getByText('Save'));
+  await pressButton('Save');
 
   expect(await screen.findByText('28 net')).toBeOnTheScreen();
   expect(selectRecords(services.store.getState(), 'mockExams')).toMatchObject([
@@ -56,7 +56,7 @@ test('an edit after a change of field keeps every stored test', async () => {
   fireEvent.press(await screen.findByLabelText('Edit'));
 
   fireEvent.changeText(await screen.findByLabelText('Mathematics: Correct'), '22');
-  fireEvent.press(screen.getByText('Save'));
+  await pressButton('Save');
 
   expect(await screen.findByText('45 net')).toBeOnTheScreen();
 });
@@ -77,7 +77,7 @@ describe('a change of exam type after counts were typed', () => {
   });
 
   test('keeps the name when the counts are discarded', async () => {
-    await pressButton('Discard');
+    await pressButton('Discard and switch');
 
     expect(screen.getByLabelText('Mathematics: Correct')).toHaveDisplayValue('');
     expect(screen.getByLabelText('Name (optional)')).toHaveDisplayValue('January');

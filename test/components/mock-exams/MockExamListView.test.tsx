@@ -53,3 +53,7 @@ test('undo restores a deleted exam', async () => {
 
   expect(await screen.findByText('3 exams')).toBeOnTheScreen();
 });
+
+test('an untitled single-test exam is named after its test', async () => {
+  expect(await screen.findByText('Mathematics mock exam')).toBeOnTheScreen();
+});
