@@ -4,7 +4,9 @@ export function memoizeByIdentity<Input extends object, Output extends object>(
 ): (input: Input) => Output {
   const cache = new WeakMap<Input, Output>();
   return (input) => {
-    const output = cache.get(input) ?? compute(input);
+    const cachedOutput = cache.get(input);
+    if (cachedOutput) return cachedOutput;
+    const output = compute(input);
     cache.set(input, output);
     return output;
   };

@@ -45,7 +45,9 @@ function listSessionsOn(indexes: DateIndex<FocusSession>[], date: LocalDate): Fo
 
 /** Returns a new array of the entries of a session or a running block: one per date on which it counted questions. */
 export function selectSessionEntries(state: AccountState, sessionId: string): QuestionEntry[] {
-  return listEntryIndexes(state.tables.questionEntries).flatMap((index) => index.get(sessionId) ?? []);
+  return listEntryIndexes(state.tables.questionEntries)
+    .filter((index) => index.has(sessionId))
+    .flatMap((index) => index.get(sessionId) ?? []);
 }
 
 export function selectSessionCounts(state: AccountState, sessionId: string): QuestionCounts {

@@ -28,7 +28,7 @@ export function listRows<Item>(table: Table<Item>): Row<Item>[] {
 }
 
 function selectPartitionKey(table: Table, record: AnyRecord, capacity: number): string {
-  const currentKey = Object.keys(table).findLast((key) => table[key]?.[record.id]);
+  const currentKey = Object.keys(table).findLast((key) => Object.hasOwn(table[key] ?? {}, record.id));
   if (currentKey !== undefined) return currentKey;
 
   const month = record.createdAt.slice(0, 7);
