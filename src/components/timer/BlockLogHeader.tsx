@@ -7,6 +7,7 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useTargetDetails } from '@/hooks/study/useTargetDetails';
 import { useToday } from '@/hooks/useToday';
+import { useTodayProgress } from '@/hooks/useTodayProgress';
 import { useTranslator } from '@/hooks/useTranslator';
 import { joinDetails } from '@/lib/join-details';
 import type { BlockEndReason } from '@/lib/timer/timer-state';
@@ -24,8 +25,9 @@ const POSES: Record<BlockEndReason, MascotPose> = {
 type Props = EndedBlock & { title: string };
 
 export function BlockLogHeader({ title, session, reason }: Props): ReactElement {
-  const { t, formatDay, formatTime } = useTranslator();
+  const { t, formatDay, formatDuration, formatTime } = useTranslator();
   const today = useToday();
+  const { minutes, totals } = useTodayProgress();
   const { label: targetLabel } = useTargetDetails(session);
   const time = joinDetails([
     session.localDate !== today && formatDay(session.localDate, today),
@@ -43,11 +45,18 @@ export function BlockLogHeader({ title, session, reason }: Props): ReactElement 
           <Text variant="caption" color="textSubdued" numberOfLines={2}>
             {targetLabel}
           </Text>
+          {reason === 'completedInBackground' && (
+            <Text variant="caption" color="success">
+              {t('timer.log.completedInBackground', { time })}
+            </Text>
+          )}
+          {totals.sessionCount > 1 && (
+            <Text variant="caption" color="minutes">
+              {t('timer.log.todayTotal', { duration: formatDuration(minutes) })}
+            </Text>
+          )}
         </View>
       </Row>
-      {reason === 'completedInBackground' && (
-        <Banner icon="checkmark-circle" color="success" message={t('timer.log.completedInBackground', { time })} />
-      )}
       {reason === 'abandoned' && <Banner icon="pause-circle" message={t('timer.log.abandoned')} />}
     </>
   );

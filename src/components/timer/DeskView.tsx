@@ -19,6 +19,7 @@ import { getTimerAppearance } from '@/theme/timer-appearance';
 
 import { BlockCounter } from './BlockCounter';
 import { CountdownDigits } from './CountdownDigits';
+import { CyclePosition } from './CyclePosition';
 import { MeasuredArea } from './MeasuredArea';
 import { PhaseControls } from './PhaseControls';
 import { StartButton } from './StartButton';
@@ -68,7 +69,8 @@ export function DeskView(): ReactElement {
           <IconButton icon="contract" label={t('timer.desk.close')} onPress={goBack} />
         </HeaderBar>
         <ScreenScroll>
-          <MeasuredArea minSize={140} renderContent={renderDigits} />
+          <MeasuredArea minSize={100} renderContent={renderDigits} />
+          {getCurrentKind(state) !== 'stopwatch' && <CyclePosition />}
           {isTimerReady(state) ? <StartButton /> : <PhaseControls phase={state.phase} isDimmed />}
           {block && <BlockCounter block={block} buttonHeight={104} />}
         </ScreenScroll>

@@ -18,7 +18,7 @@ import { PhaseControls } from './PhaseControls';
 import { ReadyPanel } from './ReadyPanel';
 import { TimerDial } from './TimerDial';
 
-const MIN_DIAL_SIZE = 168;
+const MIN_DIAL_SIZE = 76;
 const MAX_DIAL_SIZE = 340;
 
 export function FocusView(): ReactElement {

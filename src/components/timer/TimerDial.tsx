@@ -2,20 +2,24 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Mascot } from '@/components/ui/Mascot';
+import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useTimerState } from '@/hooks/timer/useTimerState';
 import { useProfile } from '@/hooks/useProfile';
 import { createStylesHook } from '@/hooks/useStyles';
 import { useTranslator } from '@/hooks/useTranslator';
 import { formatTimerStatus } from '@/services/timer/timer-status-label';
-import { RADII } from '@/theme/metrics';
+import { RADII, SPACE } from '@/theme/metrics';
 import { getTimerAppearance } from '@/theme/timer-appearance';
 
 import { CountdownDigits } from './CountdownDigits';
 import { CountdownRing } from './CountdownRing';
 
+const MIN_RING_SIZE = 156;
+
 type Props = { size: number };
 
+/** Below `MIN_RING_SIZE` it omits the ring, so that a short screen shows the digits and the counter together. */
 export function TimerDial({ size }: Props): ReactElement {
   const translator = useTranslator();
   const styles = useStyles();
@@ -24,6 +28,21 @@ export function TimerDial({ size }: Props): ReactElement {
   const { color, pose } = getTimerAppearance(state);
   const faceSize = size * 0.82;
   const isStatusEmphasized = state.phase ? state.phase.isPaused : state.pendingBreak !== null;
+  const status = formatTimerStatus(translator, state, settings);
+
+  if (size < MIN_RING_SIZE) {
+    return (
+      <Row gap={SPACE.md}>
+        <Mascot pose={pose} size={64} />
+        <View>
+          <CountdownDigits fontSize={52} color={color} />
+          <Text variant="caption" color="textSubdued" isCentered maxFontSizeMultiplier={1.2}>
+            {status}
+          </Text>
+        </View>
+      </Row>
+    );
+  }
 
   return (
     <CountdownRing size={size}>
@@ -37,7 +56,7 @@ export function TimerDial({ size }: Props): ReactElement {
           maxFontSizeMultiplier={1.2}
           style={styles.status}
         >
-          {formatTimerStatus(translator, state, settings)}
+          {status}
         </Text>
       </View>
     </CountdownRing>

@@ -34,9 +34,9 @@ export function TimerSettingsSheet({ onClose }: Props): ReactElement {
     {
       name: 'autoStartWork',
       title: t('timer.settings.autoStartWork'),
-      subtitle: t('timer.settings.autoStartWorkHint'),
+      subtitle: t('timer.settings.foregroundOnly'),
     },
-    { name: 'isSoundEnabled', title: t('timer.settings.sound') },
+    { name: 'isSoundEnabled', title: t('timer.settings.sound'), subtitle: t('timer.settings.foregroundOnly') },
     { name: 'isHapticsEnabled', title: t('timer.settings.haptics') },
   ] as const;
 

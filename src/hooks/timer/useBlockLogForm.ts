@@ -8,6 +8,8 @@ import { useServices } from '@/hooks/useServices';
 import { useTranslator } from '@/hooks/useTranslator';
 import type { QuestionCounts } from '@/lib/question-counts';
 import type { FocusSession } from '@/lib/records';
+import { zFocusSession } from '@/services/api/generated/zod.gen';
+import { createTextSchema } from '@/services/forms/field-schemas';
 import {
   createQuestionCountSchema,
   toQuestionCountInput,
@@ -17,11 +19,16 @@ import { selectSessionCounts } from '@/services/history/session-selectors';
 import { submitBlockLog } from '@/services/timer/block-questions';
 import { dispatchTimerCommand } from '@/services/timer/timer-actions';
 
+import { useStartBlock } from './useStartBlock';
+
+/** What starts once the sheet is saved. */
+export type NextPhase = 'break' | 'block' | null;
+
 type BlockLogForm = {
-  control: Control<{ counts: QuestionCountInput }, unknown, { counts: QuestionCounts }>;
+  control: Control<{ counts: QuestionCountInput; note: string }, unknown, { counts: QuestionCounts; note: string }>;
   isDirty: boolean;
   isEmpty: boolean;
-  submitForm: (options: { shouldStartBreak: boolean }) => void;
+  submitForm: (nextPhase: NextPhase) => void;
   /** Keeps the minutes and the questions counted during the block. */
   dismissForm: () => void;
 };
@@ -30,20 +37,25 @@ export function useBlockLogForm(session: FocusSession): BlockLogForm {
   const services = useServices();
   const { t } = useTranslator();
   const { showToast } = useOverlays();
+  const startBlock = useStartBlock();
   const storedCounts = useAccountState((state) => selectSessionCounts(state, session.id));
   const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(z.object({ counts: createQuestionCountSchema(t) })),
-    defaultValues: { counts: toQuestionCountInput(storedCounts) },
+    resolver: zodResolver(
+      z.object({ counts: createQuestionCountSchema(t), note: createTextSchema(t, zFocusSession.shape.note) }),
+    ),
+    defaultValues: { counts: toQuestionCountInput(storedCounts), note: '' },
   });
 
   return {
     control,
     isDirty: formState.isDirty,
     isEmpty: !formState.isDirty && storedCounts.solved === 0,
-    submitForm: ({ shouldStartBreak }) =>
-      void handleSubmit(({ counts }) => {
+    submitForm: (nextPhase) =>
+      void handleSubmit(({ counts, note }) => {
+        if (note !== '') services.records.updateRecord('focusSessions', session.id, { note });
         submitBlockLog(services, session, counts);
-        if (shouldStartBreak) dispatchTimerCommand(services, { type: 'startBreak' });
+        if (nextPhase === 'break') dispatchTimerCommand(services, { type: 'startBreak' });
+        if (nextPhase === 'block') startBlock();
         if (counts.solved > 0) showToast({ message: t('timer.log.questionsSaved', { count: counts.solved }) });
       })(),
     dismissForm: () => dispatchTimerCommand(services, { type: 'closeLog', sessionId: session.id }),

@@ -3,7 +3,7 @@ import { useOverlays } from '@/hooks/useOverlays';
 import { useServices } from '@/hooks/useServices';
 import { useTranslator } from '@/hooks/useTranslator';
 import type { TimerCommand } from '@/lib/timer/timer-commands';
-import { getActiveBlock } from '@/lib/timer/timer-state';
+import { getActiveBlock, type BlockPhase } from '@/lib/timer/timer-state';
 import { discardBlock, dispatchTimerCommand } from '@/services/timer/timer-actions';
 import { TIMER_STATE } from '@/services/timer/timer-selectors';
 
@@ -24,13 +24,17 @@ export function useTimerControls(): TimerControls {
     dispatchTimerCommand(services, command);
   }
 
-  function confirmStopBlock(sessionId: string): void {
+  function confirmStopBlock({ kind, sessionId }: BlockPhase): void {
     showDialog({
-      title: t('timer.stopDialog.title'),
-      message: t('timer.stopDialog.message'),
+      title: t(`timer.stopDialog.${kind}.title`),
+      message: t(`timer.stopDialog.${kind}.message`),
       actions: [
         { label: t('timer.stopDialog.save'), onPress: () => sendCommand({ type: 'stop' }) },
-        { label: t('timer.stopDialog.discard'), variant: 'danger', onPress: () => discardBlock(services, sessionId) },
+        {
+          label: t(`timer.stopDialog.${kind}.discard`),
+          variant: 'danger',
+          onPress: () => discardBlock(services, sessionId),
+        },
       ],
       cancelLabel: t('timer.stopDialog.cancel'),
     });
@@ -46,7 +50,7 @@ export function useTimerControls(): TimerControls {
 
   function requestStop(): void {
     const block = getActiveBlock(services.store.getValue(TIMER_STATE));
-    if (block) confirmStopBlock(block.sessionId);
+    if (block) confirmStopBlock(block);
     else confirmEndCycle();
   }
 

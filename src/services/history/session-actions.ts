@@ -2,6 +2,7 @@ import { deriveSessionEntryId, splitCounts } from '@/lib/history/session-counts'
 import { resolveSessionTiming } from '@/lib/history/session-timing';
 import type { QuestionCounts } from '@/lib/question-counts';
 import type { FieldsOf, FocusSession, QuestionEntry } from '@/lib/records';
+import { addOvertime } from '@/lib/timer/overtime';
 import type { Services } from '@/services/create-services';
 import { selectRecord } from '@/services/storage/record-selectors';
 import { isSameTarget } from '@/services/study/last-target';
@@ -65,6 +66,13 @@ export function saveFocusSession(services: Services, id: string, values: Session
   if (storedSession && !isSameTarget(storedSession, target)) updateSessionEntries(services, id, target);
   if (storedSession && storedSession.localDate !== date) updateSessionEntries(services, id, { date });
   saveSessionCounts(services, { ...fields, id }, counts);
+}
+
+/** Extends `session` to the current minute. Returns a function that restores its length. */
+export function saveOvertime({ records, adapters }: Services, session: FocusSession): () => void {
+  const { id, endedAt, workSeconds } = session;
+  records.updateRecord('focusSessions', id, addOvertime(session, adapters.clock.getNowMs()));
+  return () => records.updateRecord('focusSessions', id, { endedAt, workSeconds });
 }
 
 /** Deletes a session with its questions. Returns a function that restores both. */

@@ -1,5 +1,5 @@
 import * as Notifications from 'expo-notifications';
-import { Linking, Platform } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 
 import type { LocalNotification, NotificationChannel, NotificationPermission, Notifier } from './notifier';
 
@@ -35,6 +35,12 @@ async function scheduleNotification(
   });
 }
 
+async function dismissTimerAlerts(): Promise<void> {
+  for (const { request } of await Notifications.getPresentedNotificationsAsync()) {
+    if (request.identifier.startsWith('timer:')) await Notifications.dismissNotificationAsync(request.identifier);
+  }
+}
+
 async function replaceScheduled(
   channel: NotificationChannel,
   notifications: readonly LocalNotification[],
@@ -46,6 +52,8 @@ async function replaceScheduled(
     // iOS rejects a date in the past.
     if (notification.fireAtMs > Date.now()) await scheduleNotification(channel, notification, index);
   }
+  // The open app shows the timer's current state, which a delivered alert would contradict.
+  if (channel === 'timer' && AppState.currentState === 'active') await dismissTimerAlerts();
 }
 
 async function clearAll(): Promise<void> {
@@ -75,7 +83,8 @@ export function createNativeNotifier(): Notifier {
       return Promise.resolve({
         shouldShowBanner: isShown,
         shouldShowList: isShown,
-        shouldPlaySound: false,
+        // Android shows no banner for a notification without sound.
+        shouldPlaySound: isShown,
         shouldSetBadge: false,
       });
     },

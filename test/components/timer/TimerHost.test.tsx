@@ -2,13 +2,14 @@ import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createAudioPlayer } from 'expo-audio';
 import { router } from 'expo-router';
+import { Vibration } from 'react-native';
 
 import { KeepAwake } from '@/components/timer/KeepAwake';
 import { TimerHost } from '@/components/timer/TimerHost';
 import { FEEDBACK_SETTINGS } from '@/services/device/feedback-settings';
 import { countLiveAnswer } from '@/services/questions/live-counter';
 import { dispatchTimerCommand } from '@/services/timer/timer-actions';
-import { selectEndedBlock } from '@/services/timer/timer-selectors';
+import { selectActivePhase, selectEndedBlock } from '@/services/timer/timer-selectors';
 
 import { pressButton } from '../../support/press-button';
 import { buildGoalDays, TEST_SUBJECT } from '../../support/record-builders';
@@ -161,6 +162,47 @@ test.each([
   act(() => dispatchTimerCommand(services, { type }));
 
   expect(screen.UNSAFE_queryAllByType(KeepAwake)).toHaveLength(expectedLockCount);
+});
+
+test.each([
+  { url: '/student/desk', minutes: 25, expectedLockCount: 1 },
+  { url: '/student/desk', minutes: 146, expectedLockCount: 0 },
+  { url: '/student/focus', minutes: 25, expectedLockCount: 0 },
+])('holds $expectedLockCount wake locks on $url at minute $minutes', async ({ url, minutes, expectedLockCount }) => {
+  const { advanceTime } = await renderApp(url, { services: await startTestBlock() });
+
+  await advanceTime(minutes * MINUTE_MS);
+
+  expect(screen.UNSAFE_queryAllByType(KeepAwake).length).toBe(expectedLockCount);
+});
+
+test.each([
+  { isHapticsEnabled: true, expectedCount: 1 },
+  { isHapticsEnabled: false, expectedCount: 0 },
+])(
+  'a block end vibrates $expectedCount times with isHapticsEnabled $isHapticsEnabled',
+  async ({ isHapticsEnabled, expectedCount }) => {
+    const services = await startTestBlock();
+    services.store.setValue(FEEDBACK_SETTINGS, { isSoundEnabled: true, isHapticsEnabled });
+    const vibrateSpy = jest.spyOn(Vibration, 'vibrate').mockClear();
+    const { advanceTime } = await renderApp('/student/focus', { services });
+
+    await advanceTime(25 * MINUTE_MS);
+
+    expect(vibrateSpy).toHaveBeenCalledTimes(expectedCount);
+  },
+);
+
+test('a break that ends on another screen offers to start the next block', async () => {
+  const services = await startTestBlock('10:00', { autoStartBreak: true });
+  const { advanceTime } = await renderApp('/student/history', { services });
+  await advanceTime(25 * MINUTE_MS);
+  await pressButton('No questions this time');
+  await advanceTime(5 * MINUTE_MS);
+
+  await pressButton('Start');
+
+  expect(selectActivePhase(services.store.getState())).toMatchObject({ endsAtMs: getInstantMs('10:55') });
 });
 
 describe('the goal celebration', () => {

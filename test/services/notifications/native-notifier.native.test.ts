@@ -1,5 +1,5 @@
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { createNativeNotifier } from '@/services/notifications/native-notifier';
 
@@ -16,6 +16,11 @@ jest.mock('expo-notifications', () => ({
   getAllScheduledNotificationsAsync: async () => [...mockScheduledRequests.values()],
   cancelScheduledNotificationAsync: async (identifier: string) => mockScheduledRequests.delete(identifier),
   cancelAllScheduledNotificationsAsync: async () => mockScheduledRequests.clear(),
+  getPresentedNotificationsAsync: async () => [
+    { request: { identifier: 'timer:0' } },
+    { request: { identifier: 'reminders:0' } },
+  ],
+  dismissNotificationAsync: jest.fn(),
   dismissAllNotificationsAsync: jest.fn(),
   unregisterForNotificationsAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
@@ -75,6 +80,20 @@ test('overlapping replacements leave the last one of each channel', async () => 
   ]);
 });
 
+test.each([
+  { appState: 'active', expectedCalls: [['timer:0']] },
+  { appState: 'background', expectedCalls: [] },
+] as const)(
+  'a timer change in the app state $appState dismisses $expectedCalls',
+  async ({ appState, expectedCalls }) => {
+    AppState.currentState = appState;
+
+    await createNativeNotifier().replaceScheduled('timer', []);
+
+    expect(library.dismissNotificationAsync.mock.calls).toEqual(expectedCalls);
+  },
+);
+
 test('skips a date in the past', async () => {
   await createNativeNotifier().replaceScheduled('timer', [buildAlert('09:59')]);
 
@@ -126,6 +145,7 @@ test.each([
 
     expect(await handler?.handleNotification(buildResponse(identifier).notification)).toMatchObject({
       shouldShowBanner,
+      shouldPlaySound: shouldShowBanner,
     });
   },
 );
