@@ -53,7 +53,7 @@ test('a work block', async ({ t, variant, clock, createAccount, openDevice, capt
   await expect(page.getByText(t('timer.log.done', { count: 25 }))).toBeVisible();
   await captureScreen('timer-block-sheet');
 
-  await clickButton(page, t('timer.log.saveAndBreak'));
+  await clickButton(page, t('timer.log.saveAndStart.break'));
   await captureScreen('timer-celebration');
   await expect(page.getByText(t('timer.celebration.title'))).toBeHidden();
   await clock.advanceByMs(MINUTE_MS);
@@ -92,6 +92,14 @@ test('blocks that end unattended', async ({ t, variant, clock, createAccount, op
   await clock.advanceByMs(3 * HOUR_MS);
   await expect(page.getByText(t('timer.log.abandoned'))).toBeVisible();
   await captureScreen('timer-abandoned');
+
+  await clickButton(page, t('timer.log.noQuestions'));
+  await clickButton(page, t('timer.desk.open'));
+  await captureScreen('timer-desk-ready');
+  await clickButton(page, t('timer.controls.start'));
+  await clock.advanceByMs(25 * MINUTE_MS);
+  await clickButton(page, t('timer.log.addNote'));
+  await captureScreen('timer-desk-sheet');
 });
 
 test('settings, stopwatch and a full history', async ({ t, clock, getSeededAccount, openDevice, captureScreen }) => {
