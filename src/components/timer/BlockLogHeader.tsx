@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Mascot } from '@/components/ui/Mascot';
@@ -27,6 +27,7 @@ type Props = EndedBlock & { title: string };
 export function BlockLogHeader({ title, session, reason }: Props): ReactElement {
   const { t, formatDay, formatDuration, formatTime } = useTranslator();
   const today = useToday();
+  const isNarrow = useWindowDimensions().width < 360;
   const { minutes, totals } = useTodayProgress();
   const { label: targetLabel } = useTargetDetails(session);
   const time = joinDetails([
@@ -37,12 +38,12 @@ export function BlockLogHeader({ title, session, reason }: Props): ReactElement 
   return (
     <>
       <Row gap={SPACE.md}>
-        <Mascot pose={POSES[reason]} size={84} />
+        <Mascot pose={POSES[reason]} size={isNarrow ? 52 : 84} />
         <View style={styles.texts}>
           <Text variant="heading" role="heading">
             {title}
           </Text>
-          <Text variant="caption" color="textSubdued" numberOfLines={2}>
+          <Text variant="caption" color="textSubdued" numberOfLines={isNarrow ? 1 : 2}>
             {targetLabel}
           </Text>
           {reason === 'completedInBackground' && (

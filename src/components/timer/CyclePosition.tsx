@@ -36,7 +36,7 @@ export function CyclePosition(): ReactElement {
           />
         ))}
       </Row>
-      <Text variant="caption" color="textSubdued" maxFontSizeMultiplier={1.3}>
+      <Text variant="caption" color="textSubdued" maxFontSizeMultiplier={1.3} style={styles.label}>
         {kind === 'work'
           ? t('timer.position', { position: activeIndex + 1, total: blocksPerLongBreak })
           : t(`timer.kinds.${kind}`)}
@@ -57,4 +57,5 @@ export function CyclePosition(): ReactElement {
 const styles = StyleSheet.create({
   row: { justifyContent: 'center' },
   segments: { flexShrink: 1 },
+  label: { flexShrink: 0 },
 });

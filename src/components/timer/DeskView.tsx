@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HeaderBar } from '@/components/ui/HeaderBar';
 import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Row';
 import { ScreenScroll } from '@/components/ui/ScreenScroll';
 import { Text } from '@/components/ui/Text';
 import { useTargetDetails } from '@/hooks/study/useTargetDetails';
@@ -23,6 +24,7 @@ import { CyclePosition } from './CyclePosition';
 import { MeasuredArea } from './MeasuredArea';
 import { PhaseControls } from './PhaseControls';
 import { StartButton } from './StartButton';
+import { TargetButton } from './TargetButton';
 
 /** The width of `MM:SS`, and the size of two stacked pairs of digits, in units of the font size. */
 const INLINE_WIDTH_EM = 3;
@@ -71,6 +73,11 @@ export function DeskView(): ReactElement {
         <ScreenScroll>
           <MeasuredArea minSize={100} renderContent={renderDigits} />
           {getCurrentKind(state) !== 'stopwatch' && <CyclePosition />}
+          {isTimerReady(state) && (
+            <Row>
+              <TargetButton />
+            </Row>
+          )}
           {isTimerReady(state) ? <StartButton /> : <PhaseControls phase={state.phase} isDimmed />}
           {block && <BlockCounter block={block} buttonHeight={104} />}
         </ScreenScroll>

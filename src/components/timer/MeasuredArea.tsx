@@ -7,7 +7,7 @@ type Props = { minSize: number; renderContent: (size: Size) => ReactNode };
 
 /** Takes the height that its column has left, and centers content that is drawn to that size. */
 export function MeasuredArea({ minSize, renderContent }: Props): ReactElement {
-  const [size, setSize] = useState<Size>({ width: minSize, height: minSize });
+  const [size, setSize] = useState<Size | null>(null);
 
   function updateSize({ width, height }: Size): void {
     // A hidden screen reports an empty layout.
@@ -16,7 +16,9 @@ export function MeasuredArea({ minSize, renderContent }: Props): ReactElement {
 
   return (
     <View onLayout={(event) => updateSize(event.nativeEvent.layout)} style={[styles.area, { minHeight: minSize }]}>
-      <View style={styles.content}>{renderContent(size)}</View>
+      <View style={[styles.content, !size && styles.unmeasured]}>
+        {renderContent(size ?? { width: minSize, height: minSize })}
+      </View>
     </View>
   );
 }
@@ -24,4 +26,5 @@ export function MeasuredArea({ minSize, renderContent }: Props): ReactElement {
 const styles = StyleSheet.create({
   area: { flexGrow: 1 },
   content: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
+  unmeasured: { opacity: 0 },
 });

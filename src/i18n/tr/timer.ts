@@ -34,7 +34,7 @@ export const timer: Translation<typeof english> = {
     limit: 'Bir turda en fazla %{max} soru sayılır. Devamı için yeni bir tur başlat.',
   },
   breakTips: {
-    shortBreak: { title: 'Gözlerini dinlendir', message: 'Ayağa kalk, su iç, biraz uzağa bak.' },
+    shortBreak: { title: 'Gözlerini dinlendir', message: 'Ayağa kalk, su iç, uzağa bak.' },
     longBreak: { title: 'Bütün turları bitirdin', message: 'Biraz yürü ya da bir şeyler atıştır.' },
   },
   today: { empty: 'Çalışmaların burada sıralanacak.', history: 'Geçmiş' },
