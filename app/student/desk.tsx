@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { DeskTheme } from '@/components/timer/DeskTheme';
 import { DeskView } from '@/components/timer/DeskView';
+import { ThemeContext } from '@/context/appearance-context';
+import { THEMES } from '@/theme/themes';
 
+/** Dark in both themes. */
 export default function DeskRoute(): ReactElement {
   return (
-    <DeskTheme>
+    <ThemeContext value={THEMES.neon}>
       <DeskView />
-    </DeskTheme>
+    </ThemeContext>
   );
 }

@@ -2,6 +2,9 @@ import { Portal } from '@gorhom/portal';
 import { useIsFocused } from 'expo-router';
 import { useId, type ReactElement } from 'react';
 
+import { ThemeContext } from '@/context/appearance-context';
+import { useTheme } from '@/hooks/useTheme';
+
 import { SheetPanel, type SheetProps } from './SheetPanel';
 
 /**
@@ -11,11 +14,15 @@ import { SheetPanel, type SheetProps } from './SheetPanel';
 export function Sheet(props: SheetProps): ReactElement | null {
   // The portal host renders an array, so without a key a sheet would inherit the state of the one that closed below it.
   const key = useId();
+  // The portal drops the contexts of the caller, whose theme can differ from the root's.
+  const theme = useTheme();
   if (!useIsFocused()) return null;
 
   return (
     <Portal>
-      <SheetPanel key={key} {...props} />
+      <ThemeContext key={key} value={theme}>
+        <SheetPanel {...props} />
+      </ThemeContext>
     </Portal>
   );
 }
