@@ -1,6 +1,8 @@
 import type { LocalDate } from './local-date';
 import { mergeTotals, type StudyTotals, type TotalsByKey } from './study-totals';
 
+export type TotalsChange = { change: TotalsByKey; factor: 1 | -1 };
+
 const EMPTY_MONTH: TotalsByKey = new Map();
 
 function getMonthKey(date: LocalDate): string {
@@ -15,7 +17,7 @@ export class DailyTotals {
   constructor(private readonly months: ReadonlyMap<string, TotalsByKey> = new Map()) {}
 
   static fromEntries(entries: Iterable<readonly [LocalDate, StudyTotals]>): DailyTotals {
-    return new DailyTotals().mergeChange(new Map(entries), 1);
+    return new DailyTotals().mergeChanges([{ change: new Map(entries), factor: 1 }]);
   }
 
   get size(): number {
@@ -42,12 +44,14 @@ export class DailyTotals {
     for (const month of this.months.values()) yield* month;
   }
 
-  /** Returns a copy with `factor × change` added. */
-  mergeChange(change: TotalsByKey, factor: 1 | -1): DailyTotals {
+  /** Returns a copy with each `factor × change` added. */
+  mergeChanges(changes: readonly TotalsChange[]): DailyTotals {
     const months = new Map(this.months);
-    for (const monthKey of new Set([...change.keys()].map(getMonthKey))) {
-      const monthChange = new Map([...change].filter(([date]) => date.startsWith(monthKey)));
-      months.set(monthKey, mergeTotals(months.get(monthKey) ?? EMPTY_MONTH, monthChange, factor));
+    for (const { change, factor } of changes) {
+      for (const monthKey of new Set([...change.keys()].map(getMonthKey))) {
+        const monthChange = new Map([...change].filter(([date]) => date.startsWith(monthKey)));
+        months.set(monthKey, mergeTotals(months.get(monthKey) ?? EMPTY_MONTH, monthChange, factor));
+      }
     }
     return new DailyTotals(months);
   }

@@ -20,7 +20,7 @@ type ProgressTimeline = { points: ProgressPoint[]; tapsToGoal: number | null };
 
 function addStudy(history: StudyHistory, date: LocalDate, study: Partial<StudyTotals>): StudyHistory {
   const change = new Map([[date, { ...ZERO_TOTALS, ...study }]]);
-  return { ...history, totalsByDate: history.totalsByDate.mergeChange(change, 1) };
+  return { ...history, totalsByDate: history.totalsByDate.mergeChanges([{ change, factor: 1 }]) };
 }
 
 function countQuestionsToGoal({ goalHistory, totalsByDate }: StudyHistory, date: LocalDate): number | null {

@@ -27,26 +27,29 @@ export function listRows<Item>(table: Table<Item>): Row<Item>[] {
   return Object.values(table).flatMap((partition) => Object.values(partition));
 }
 
-function selectPartitionKey(table: Table, record: AnyRecord, capacity: number): string {
-  const currentKey = Object.keys(table).findLast((key) => Object.hasOwn(table[key] ?? {}, record.id));
-  if (currentKey !== undefined) return currentKey;
+function findPartitionKey(table: Table, id: string): string | undefined {
+  return Object.keys(table).findLast((key) => Object.hasOwn(table[key] ?? {}, id));
+}
 
-  const month = record.createdAt.slice(0, 7);
+function selectFreeKey(getPartition: (key: string) => Partition | undefined, month: string, capacity: number): string {
   let overflowIndex = 0;
-  while (table[`${month}.${overflowIndex + 1}`]) overflowIndex += 1;
-  const isFull = Object.keys(table[`${month}.${overflowIndex}`] ?? {}).length >= capacity;
+  while (getPartition(`${month}.${overflowIndex + 1}`)) overflowIndex += 1;
+  const isFull = Object.keys(getPartition(`${month}.${overflowIndex}`) ?? {}).length >= capacity;
   return `${month}.${isFull ? overflowIndex + 1 : overflowIndex}`;
 }
 
 /** Returns copies of only the partitions that change when `rows` are stored. A record never changes partition. */
 export function upsertRows(table: Table, rows: readonly Row[], capacity: number): Table {
-  const nextTable = { ...table };
   const changedPartitions: Record<string, Record<string, Row>> = {};
+  const getPartition = (key: string): Partition | undefined => changedPartitions[key] ?? table[key];
   for (const row of rows) {
-    const key = selectPartitionKey(nextTable, row.record, capacity);
+    const { id, createdAt } = row.record;
+    const key =
+      findPartitionKey(changedPartitions, id) ??
+      findPartitionKey(table, id) ??
+      selectFreeKey(getPartition, createdAt.slice(0, 7), capacity);
     const partition = (changedPartitions[key] ??= { ...table[key] });
-    partition[row.record.id] = row;
-    nextTable[key] = partition;
+    partition[id] = row;
   }
   return changedPartitions;
 }

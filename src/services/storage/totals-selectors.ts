@@ -1,4 +1,4 @@
-import { DailyTotals } from '@/lib/daily-totals';
+import { DailyTotals, type TotalsChange } from '@/lib/daily-totals';
 import type { LocalDate } from '@/lib/local-date';
 import { memoizeByIdentity } from '@/lib/memoize';
 import type { FocusSession, MockExam, QuestionEntry } from '@/lib/records';
@@ -48,7 +48,7 @@ function listUnsharedPartitions(state: AccountState, otherState: AccountState): 
 function createTotalsSelector<Totals>(
   keyName: ActivityKey,
   emptyTotals: Totals,
-  mergeChange: (totals: Totals, change: TotalsByKey, factor: 1 | -1) => Totals,
+  mergeChanges: (totals: Totals, changes: readonly TotalsChange[]) => Totals,
 ): (state: AccountState) => Totals {
   const getPartitionTotals = memoizeByIdentity((partition: ActivityPartition) =>
     groupTotals(listActivities(partition), keyName),
@@ -56,23 +56,30 @@ function createTotalsSelector<Totals>(
   let previousState = SIGNED_OUT_STATE;
   let totals = emptyTotals;
 
+  function listChanges(state: AccountState, otherState: AccountState, factor: 1 | -1): TotalsChange[] {
+    return listUnsharedPartitions(state, otherState).map((partition) => ({
+      change: getPartitionTotals(partition),
+      factor,
+    }));
+  }
+
   return (state) => {
-    for (const partition of listUnsharedPartitions(state, previousState)) {
-      totals = mergeChange(totals, getPartitionTotals(partition), 1);
-    }
-    for (const partition of listUnsharedPartitions(previousState, state)) {
-      totals = mergeChange(totals, getPartitionTotals(partition), -1);
-    }
+    const changes = [...listChanges(state, previousState, 1), ...listChanges(previousState, state, -1)];
+    if (changes.length > 0) totals = mergeChanges(totals, changes);
     previousState = state;
     return totals;
   };
 }
 
-const selectTotalsByDate = createTotalsSelector('date', new DailyTotals(), (totals, change, factor) =>
-  totals.mergeChange(change, factor),
+function mergeKeyedChanges(totals: TotalsByKey, changes: readonly TotalsChange[]): TotalsByKey {
+  return changes.reduce((sum, { change, factor }) => mergeTotals(sum, change, factor), totals);
+}
+
+const selectTotalsByDate = createTotalsSelector('date', new DailyTotals(), (totals, changes) =>
+  totals.mergeChanges(changes),
 );
-export const selectTotalsBySubjectId = createTotalsSelector<TotalsByKey>('subjectId', new Map(), mergeTotals);
-export const selectTotalsByTopicId = createTotalsSelector<TotalsByKey>('topicId', new Map(), mergeTotals);
+export const selectTotalsBySubjectId = createTotalsSelector<TotalsByKey>('subjectId', new Map(), mergeKeyedChanges);
+export const selectTotalsByTopicId = createTotalsSelector<TotalsByKey>('topicId', new Map(), mergeKeyedChanges);
 
 export function selectStudyHistory(state: AccountState): StudyHistory {
   return { totalsByDate: selectTotalsByDate(state), goalHistory: selectGoalHistory(state) };
