@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { useTargetDetails } from '@/hooks/study/useTargetDetails';
@@ -15,12 +16,19 @@ export function TargetChip({ target, isSelected, onPress }: Props): ReactElement
   if (!subject) return null;
 
   return (
-    <Chip
-      label={topic?.name ?? subject.name}
-      icon={toSubjectIcon(subject.iconName)}
-      iconColor={getSubjectColor(theme, subject.colorIndex)}
-      isSelected={isSelected}
-      onPress={onPress}
-    />
+    <View style={styles.chip}>
+      <Chip
+        label={topic?.name ?? subject.name}
+        icon={toSubjectIcon(subject.iconName)}
+        iconColor={getSubjectColor(theme, subject.colorIndex)}
+        isSelected={isSelected}
+        onPress={onPress}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // A long name must leave the next chip in view.
+  chip: { maxWidth: 230 },
+});

@@ -1,6 +1,6 @@
 export const questions = {
   addEntry: 'Add entry',
-  outcomeCounts: { correct: '%{count} correct', wrong: '%{count} wrong', blank: '%{count} blank' },
+  outcomeCounts: { correct: '%{count}\u00A0correct', wrong: '%{count}\u00A0wrong', blank: '%{count}\u00A0blank' },
   netValue: '%{net} net',
   counter: {
     undo: 'Undo the last answer',

@@ -3,7 +3,7 @@ import type { Translation } from '../string-types';
 
 export const questions: Translation<typeof english> = {
   addEntry: 'Kayıt ekle',
-  outcomeCounts: { correct: '%{count} doğru', wrong: '%{count} yanlış', blank: '%{count} boş' },
+  outcomeCounts: { correct: '%{count}\u00A0doğru', wrong: '%{count}\u00A0yanlış', blank: '%{count}\u00A0boş' },
   netValue: '%{net} net',
   counter: {
     undo: 'Son cevabı geri al',
