@@ -21,14 +21,7 @@ export function DataWarnings(): ReactElement | null {
 
   return (
     <View style={{ gap: SPACE.sm, paddingHorizontal, paddingTop: SPACE.sm }}>
-      {hasWriteFailed && (
-        <Banner
-          icon="warning"
-          color="danger"
-          message={t('common.recovery.writeFailed')}
-          action={{ label: t('common.retry'), onPress: () => void writeQueue.flush() }}
-        />
-      )}
+      {hasWriteFailed && <Banner icon="warning" color="danger" message={t('common.recovery.writeFailed')} />}
       {isTokenExpired && (
         <Banner
           icon="key"

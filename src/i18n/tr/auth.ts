@@ -33,7 +33,7 @@ export const auth: Translation<typeof english> = {
   firstSync: { title: 'Hazırlanıyor', message: 'Hesabını bu telefona getiriyoruz.', progress: 'İndirme durumu' },
   reset: {
     action: 'Verileri yeniden indir',
-    title: 'Bu telefondaki kopya silinsin mi?',
+    title: 'Telefondaki veriler silinsin\u00A0mi?',
     message: 'Yeniden giriş yapınca eşitlenmiş olan her şey geri gelir. Eşitlenmemiş kayıtlar kaybolur.',
     confirm: 'Sil ve çıkış yap',
   },
