@@ -1,23 +1,21 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { TaskRow } from '@/components/tasks/TaskRow';
-import { Avatar } from '@/components/ui/Avatar';
 import { Banner } from '@/components/ui/Banner';
 import { CardListView } from '@/components/ui/CardListView';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
-import { Icon } from '@/components/ui/Icon';
 import { MascotMessage } from '@/components/ui/MascotMessage';
 import { QueryStatus } from '@/components/ui/QueryStatus';
-import { useAssignedTasks } from '@/hooks/coach/useAssignedTasks';
+import { useAssignments } from '@/hooks/coach/useAssignments';
 import { useTranslator } from '@/hooks/useTranslator';
 import type { StudentSummary } from '@/lib/coach/student-summaries';
-import type { CoachTask, CoachTaskStatus } from '@/services/api/generated/types.gen';
+import type { CoachTaskStatus } from '@/services/api/generated/types.gen';
 import { SPACE } from '@/theme/metrics';
 
 import { AssignedTasksHero } from './AssignedTasksHero';
-import { CoachTaskSheets } from './CoachTaskSheets';
+import { AssignmentRow } from './AssignmentRow';
+import { AssignmentSheets } from './AssignmentSheets';
 
 const STATUSES = ['open', 'overdue', 'done'] as const;
 
@@ -32,29 +30,25 @@ type Props = {
 export function AssignedTasksView({ student, hasNoStudents, onClearStudent, onAssign }: Props): ReactElement {
   const { t } = useTranslator();
   const [status, setStatus] = useState<CoachTaskStatus>();
-  const [openTaskId, setOpenTaskId] = useState<string | null>(null);
-  const { query, counts, loadNextPage } = useAssignedTasks(status, student?.id);
-  const tasks = query.data ?? [];
+  const [openAssignmentId, setOpenAssignmentId] = useState<string | null>(null);
+  const { query, counts, loadNextPage } = useAssignments(status, student?.id);
+  const assignments = query.data ?? [];
+  const openAssignment = assignments.find(({ id }) => id === openAssignmentId);
   const isEmpty = query.data?.length === 0;
   const isFiltered = status !== undefined || student !== undefined;
   const isFirstUse = isEmpty && (hasNoStudents || !isFiltered);
   const firstUseState = hasNoStudents ? 'noStudents' : 'noTasks';
 
-  function renderTask(task: CoachTask): ReactElement {
-    return (
-      <TaskRow
-        task={task}
-        details={[task.studentName]}
-        leading={<Avatar name={task.studentName} />}
-        trailing={task.status === 'done' && <Icon name="checkmark-circle" color="success" />}
-        onPress={() => setOpenTaskId(task.id)}
-      />
-    );
-  }
+  // An assignment that leaves the list must not reopen its sheet when another filter lists it again.
+  if (query.data && openAssignmentId !== null && !openAssignment) setOpenAssignmentId(null);
 
   return (
     <>
-      <CardListView items={tasks} renderRow={renderTask} onEndReached={loadNextPage}>
+      <CardListView
+        items={assignments}
+        renderRow={(item) => <AssignmentRow assignment={item} onPress={() => setOpenAssignmentId(item.id)} />}
+        onEndReached={loadNextPage}
+      >
         {isFirstUse && (
           <MascotMessage
             title={t(`coach.tasks.${firstUseState}.title`)}
@@ -91,7 +85,7 @@ export function AssignedTasksView({ student, hasNoStudents, onClearStudent, onAs
           <MascotMessage title={t('coach.tasks.noMatch.title')} message={t('coach.tasks.noMatch.message')} />
         )}
       </CardListView>
-      <CoachTaskSheets task={tasks.find(({ id }) => id === openTaskId)} onClose={() => setOpenTaskId(null)} />
+      <AssignmentSheets assignment={openAssignment} onClose={() => setOpenAssignmentId(null)} />
     </>
   );
 }

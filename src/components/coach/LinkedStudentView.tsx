@@ -11,13 +11,14 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
 import { useLinkedStudentTasks } from '@/hooks/coach/useLinkedStudentTasks';
 import { useTranslator } from '@/hooks/useTranslator';
+import { toAssignment } from '@/lib/coach/assignments';
 import { toStatsSource } from '@/lib/coach/student-sources';
 import { listExamComparisons, type ExamComparison } from '@/lib/mock-exams/exam-results';
 import type { CoachTask, LinkedStudentDetail } from '@/services/api/generated/types.gen';
 
+import { AssignmentSheets } from './AssignmentSheets';
 import { AssignTaskSheet } from './AssignTaskSheet';
 import { AttentionCard } from './AttentionCard';
-import { CoachTaskSheets } from './CoachTaskSheets';
 import { EmptySectionMessage } from './EmptySectionMessage';
 import { LinkedStudentActions } from './LinkedStudentActions';
 import { LinkedStudentHero } from './LinkedStudentHero';
@@ -48,6 +49,7 @@ export function LinkedStudentView({ studentId, query }: Props): ReactElement {
   const tasks = tasksQuery.data ?? [];
   const rowsBySection: Record<Section, readonly SectionRow[]> = { stats: [], topics: [], exams, tasks };
   const openExam = exams.find(({ id }) => id === openRowId);
+  const openTask = tasks.find(({ id }) => id === openRowId);
   const closeRow = (): void => setOpenRowId(null);
 
   function renderRow(row: SectionRow): ReactElement {
@@ -90,7 +92,7 @@ export function LinkedStudentView({ studentId, query }: Props): ReactElement {
           <MockExamDetail {...openExam} />
         </Sheet>
       )}
-      <CoachTaskSheets task={tasks.find(({ id }) => id === openRowId)} onClose={closeRow} />
+      <AssignmentSheets assignment={openTask && toAssignment(openTask)} onClose={closeRow} />
       {isAssigning && <AssignTaskSheet initialStudentId={studentId} onClose={() => setIsAssigning(false)} />}
     </>
   );

@@ -6,7 +6,9 @@ import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { useTranslator } from '@/hooks/useTranslator';
+import { listExamGroups } from '@/lib/coach/exam-groups';
 import { needsAttention, type StudentSummary } from '@/lib/coach/student-summaries';
+import { formatExamChoice } from '@/services/coach/coach-labels';
 
 import { StudentOptionList } from './StudentOptionList';
 
@@ -17,7 +19,8 @@ type Props = {
 };
 
 export function RecipientSheet({ selectedIds, onChange, onClose }: Props): ReactElement {
-  const { t } = useTranslator();
+  const translator = useTranslator();
+  const { t } = translator;
   const count = selectedIds.length;
 
   function toggleStudent(studentId: string): void {
@@ -26,7 +29,7 @@ export function RecipientSheet({ selectedIds, onChange, onClose }: Props): React
     );
   }
 
-  function addStudents(students: readonly StudentSummary[]): void {
+  function addStudents(students: readonly { id: string }[]): void {
     onChange([...new Set([...selectedIds, ...students.map(({ id }) => id)])]);
   }
 
@@ -34,11 +37,7 @@ export function RecipientSheet({ selectedIds, onChange, onClose }: Props): React
     const flaggedStudents = visibleStudents.filter(needsAttention);
     return (
       <>
-        <Chip
-          label={t('coach.recipients.selectAll')}
-
-          onPress={() => addStudents(visibleStudents)}
-        />
+        <Chip label={t('coach.recipients.selectAll')} onPress={() => addStudents(visibleStudents)} />
         {flaggedStudents.length > 0 && (
           <Chip
             label={t('coach.attention.filter', { count: flaggedStudents.length })}
@@ -47,6 +46,10 @@ export function RecipientSheet({ selectedIds, onChange, onClose }: Props): React
             onPress={() => addStudents(flaggedStudents)}
           />
         )}
+        {listExamGroups(visibleStudents).map((group) => {
+          const label = `${formatExamChoice(translator, group)} ${group.students.length}`;
+          return <Chip key={label} label={label} onPress={() => addStudents(group.students)} />;
+        })}
       </>
     );
   }

@@ -11,7 +11,7 @@ import { useStudentSummaries } from '@/hooks/coach/useStudentSummaries';
 import { useTranslator } from '@/hooks/useTranslator';
 import { searchStudents, type StudentSummary } from '@/lib/coach/student-summaries';
 import { joinDetails } from '@/lib/join-details';
-import { formatAttentionReason } from '@/services/coach/coach-labels';
+import { formatAttentionReason, formatExamChoice } from '@/services/coach/coach-labels';
 import { SPACE } from '@/theme/metrics';
 
 import { NoMatchingStudents } from './NoMatchingStudents';
@@ -32,7 +32,9 @@ export function StudentOptionList({ optionRole, selectedIds, onPressStudent, ren
   const { t } = translator;
   const visibleStudents = searchStudents(query.data ?? [], searchQuery);
 
-  function renderOption({ id, displayName, examTrack, attentionReasons: [reason] }: StudentSummary): ReactElement {
+  function renderOption(student: StudentSummary): ReactElement {
+    const { id, displayName } = student;
+    const [reason] = student.attentionReasons;
     const isSelected = selectedIds.includes(id);
     return (
       <ListRow
@@ -40,7 +42,7 @@ export function StudentOptionList({ optionRole, selectedIds, onPressStudent, ren
         aria-checked={isSelected}
         title={displayName}
         subtitle={joinDetails([
-          t(`common.examTracks.${examTrack}`),
+          formatExamChoice(translator, student),
           reason && formatAttentionReason(translator, reason),
         ])}
         leading={<Avatar name={displayName} />}

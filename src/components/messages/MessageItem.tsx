@@ -42,13 +42,7 @@ export function MessageItem({ item, onRetry, onDiscard }: Props): ReactElement {
             color="textSubdued"
             onPress={() => onDiscard(item.id)}
           />
-          <Button
-            label={t('messages.resend')}
-
-            variant="link"
-            isCompact
-            onPress={() => onRetry(item.id)}
-          />
+          <Button label={t('messages.resend')} variant="link" isCompact onPress={() => onRetry(item.id)} />
         </Row>
       )}
     </View>

@@ -3,34 +3,45 @@ import { useMutation } from '@tanstack/react-query';
 import { useOverlays } from '@/hooks/useOverlays';
 import { useServices } from '@/hooks/useServices';
 import { useTranslator } from '@/hooks/useTranslator';
+import { countDoneTasks, type Assignment } from '@/lib/coach/assignments';
 import { getErrorMessageKey } from '@/services/api/error-messages';
-import { withdrawAssignedTask } from '@/services/api/generated/sdk.gen';
 import type { CoachTask } from '@/services/api/generated/types.gen';
-import { invalidateCoachQueries, readCoachResponse } from '@/services/coach/coach-requests';
+import { invalidateCoachQueries } from '@/services/coach/coach-requests';
+import { withdrawTasks } from '@/services/coach/task-requests';
 
-/** `confirmWithdrawal` asks first, then removes `task` from the student's list. */
+/** `confirmWithdrawal` asks first. If only some recipients are done, it also offers to keep their tasks. */
 export function useWithdrawDialog(
-  task: CoachTask,
+  assignment: Assignment,
   onWithdrawn: () => void,
 ): { isWithdrawing: boolean; confirmWithdrawal: () => void } {
   const services = useServices();
   const { t } = useTranslator();
   const { showDialog, showToast } = useOverlays();
-  const path = { studentId: task.studentId, taskId: task.id };
   const { mutate, isPending } = useMutation({
-    mutationFn: () => readCoachResponse(services, withdrawAssignedTask({ client: services.client, path })),
+    mutationFn: (tasks: readonly CoachTask[]) => withdrawTasks(services, tasks),
     onSuccess: () => showToast({ message: t('coach.tasks.withdrawn') }),
-    onError: (error) =>
-      showToast({ message: t(getErrorMessageKey(error, { not_found: 'coach.tasks.missing' })), tone: 'danger' }),
+    onError: (error) => showToast({ message: t(getErrorMessageKey(error)), tone: 'danger' }),
     onSettled: () => invalidateCoachQueries(services),
   });
 
   function confirmWithdrawal(): void {
-    const onPress = (): void => mutate(undefined, { onSuccess: onWithdrawn });
+    const { tasks, template } = assignment;
+    const unfinishedTasks = tasks.filter(({ status }) => status !== 'done');
+    const choices = [{ label: t('coach.tasks.withdrawConfirm', { count: tasks.length }), tasks }];
+    if (unfinishedTasks.length > 0 && countDoneTasks(assignment) > 0) {
+      choices.push({
+        label: t('coach.tasks.withdrawUnfinished', { count: unfinishedTasks.length }),
+        tasks: unfinishedTasks,
+      });
+    }
     showDialog({
       title: t('coach.tasks.withdrawTitle'),
-      message: t('coach.tasks.withdrawMessage', { name: task.studentName }),
-      actions: [{ label: t('coach.tasks.withdrawConfirm'), variant: 'danger', onPress }],
+      message: t('coach.tasks.withdrawMessage', { count: tasks.length, name: template.studentName }),
+      actions: choices.map((choice) => ({
+        label: choice.label,
+        variant: 'danger',
+        onPress: () => mutate(choice.tasks, { onSuccess: onWithdrawn }),
+      })),
     });
   }
 

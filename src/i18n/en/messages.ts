@@ -13,6 +13,7 @@ export const messages = {
   composer: { label: 'Message', placeholder: 'Write a message', send: 'Send', counter: '%{length} / %{max}' },
   status: { sending: 'Sending', failed: 'Not sent', sent: 'Sent', read: 'Read' },
   you: 'You',
+  openStudent: 'See their progress',
   resend: 'Send again',
   olderFailed: 'Couldn’t load older messages.',
   discard: { title: 'Delete this message?', message: 'It hasn’t been sent.' },

@@ -94,7 +94,8 @@ export const coach: Translation<typeof english> = {
     unmatched: 'Seçilen ders veya konu %{count} öğrencinin listesinde olmadığı için görevine eklenmedi.',
     invalidFields: 'Yukarıda işaretli alanları kontrol edin.',
     catalogHint: 'Dersler %{name} adlı öğrencinin listesinden gelir ve her öğrencide ada göre eşleştirilir.',
-    unlinked: 'Öğrencilerden biri artık listenizde olmadığı için görev verilmedi. Seçimi kontrol edip tekrar deneyin.',
+    unlinked:
+      'Öğrencilerden biri artık listenizde olmadığı için görev kaydedilmedi. Kalan öğrencilerle devam etmek için tekrar deneyin.',
   },
   recipients: {
     title: 'Öğrenci seç',
@@ -113,11 +114,20 @@ export const coach: Translation<typeof english> = {
     allStudents: 'Tüm öğrenciler',
     author: { self: 'Siz verdiniz', student: 'Öğrenci ekledi', otherCoach: '%{name} verdi' },
     readOnly: '%{author}. Yalnızca kendi verdiğiniz görevleri değiştirebilirsiniz.',
-    editScope: 'Değişiklikler yalnızca %{name} için geçerli olur.',
+    groupTitle: '%{count} öğrencinin görevi',
+    doneCount: '%{count} kişi tamamladı',
+    editScope: {
+      one: 'Değişiklikler yalnızca %{name} için geçerli olur.',
+      other: 'Değişiklikler %{count} öğrenci için geçerli olur.',
+    },
     withdraw: 'Geri çek',
     withdrawTitle: 'Görev geri çekilsin mi?',
-    withdrawMessage: '%{name} bu görevi artık görmez. Çözdüğü sorular silinmez.',
-    withdrawConfirm: 'Görevi geri çek',
+    withdrawMessage: {
+      one: '%{name} bu görevi artık görmez. Çözdüğü sorular silinmez.',
+      other: 'Öğrenciler bu görevi artık görmez. Çözdükleri sorular silinmez.',
+    },
+    withdrawConfirm: { one: 'Görevi geri çek', other: '%{count} öğrenciden geri çek' },
+    withdrawUnfinished: 'Yalnızca bitirmeyen %{count} kişiden',
     withdrawn: 'Görev geri çekildi',
     missing: 'Bu görev geri çekilmiş veya öğrenci artık listenizde değil.',
     noStudents: {

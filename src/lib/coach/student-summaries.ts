@@ -11,6 +11,10 @@ export type StudentSummary = StudentOverview & { week: WeekFigures; attentionRea
 
 type GroupFigures = { attentionCount: number; averageWeekMinutes: number; studiedTodayCount: number };
 
+export function compareNames(left: string, right: string): number {
+  return NAME_COLLATOR.compare(left, right);
+}
+
 export function needsAttention({ attentionReasons }: StudentSummary): boolean {
   return attentionReasons.length > 0;
 }
@@ -27,7 +31,7 @@ export function summarizeStudents({ students, serverTime }: CoachDashboard): Stu
     .sort(
       (left, right) =>
         right.attentionReasons.length - left.attentionReasons.length ||
-        NAME_COLLATOR.compare(left.displayName, right.displayName),
+        compareNames(left.displayName, right.displayName),
     );
 }
 

@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { BackHandler, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { BellButton } from '@/components/inbox/BellButton';
 import { HeaderBar } from '@/components/ui/HeaderBar';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
@@ -11,17 +11,32 @@ import { useTranslator } from '@/hooks/useTranslator';
 import { SPACE } from '@/theme/metrics';
 
 type Props = {
+  title: string;
   /** Null while the search field is closed. */
   searchQuery: string | null;
   onChangeSearch: (searchQuery: string | null) => void;
-  onAddStudent: () => void;
+  /** Follow the search button. */
+  actions?: ReactNode;
 };
 
-export function CoachDashboardHeader({ searchQuery, onChangeSearch, onAddStudent }: Props): ReactElement {
+/** A tab header that turns into a search field. Android's back button closes the field first. */
+export function StudentSearchHeader({ title, searchQuery, onChangeSearch, actions }: Props): ReactElement {
   const { t } = useTranslator();
   const actionGap = useWindowDimensions().width < 360 ? 2 : SPACE.sm;
+  const isSearching = searchQuery !== null;
 
-  if (searchQuery !== null) {
+  useFocusEffect(
+    useCallback(() => {
+      if (!isSearching) return undefined;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onChangeSearch(null);
+        return true;
+      });
+      return () => subscription.remove();
+    }, [isSearching, onChangeSearch]),
+  );
+
+  if (isSearching) {
     return (
       <HeaderBar>
         <View style={styles.search}>
@@ -34,12 +49,11 @@ export function CoachDashboardHeader({ searchQuery, onChangeSearch, onAddStudent
 
   return (
     <TabHeader
-      title={t('common.tabs.students')}
+      title={title}
       actions={
         <Row gap={actionGap}>
           <IconButton icon="search-outline" label={t('coach.search.label')} onPress={() => onChangeSearch('')} />
-          <IconButton icon="person-add-outline" label={t('coach.link.title')} onPress={onAddStudent} />
-          <BellButton />
+          {actions}
         </Row>
       }
     />
