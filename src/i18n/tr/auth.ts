@@ -27,10 +27,10 @@ export const auth: Translation<typeof english> = {
   },
   renew: {
     title: 'Yeniden giriş yap',
-    message: '%{email} hesabındaki girişin sona erdi. Çalışmaların bu telefonda duruyor, giriş yapınca eşitlenecek.',
-    banner: 'Eşitleme için yeniden giriş yap. Çalışmaların bu telefonda duruyor.',
+    message: '%{email} hesabının oturumu sona erdi. Veriler bu telefonda duruyor, giriş yapınca eşitlenecek.',
+    banner: 'Eşitleme için yeniden giriş gerekiyor. Veriler bu telefonda duruyor.',
   },
-  firstSync: { title: 'Hazırlanıyor', message: 'Hesabını bu telefona getiriyoruz.', progress: 'İndirme durumu' },
+  firstSync: { title: 'Hazırlanıyor', message: 'Hesap bu telefona indiriliyor.', progress: 'İndirme durumu' },
   reset: {
     action: 'Verileri yeniden indir',
     title: 'Telefondaki veriler silinsin\u00A0mi?',
