@@ -1,5 +1,7 @@
+import { listAssignedTasks } from '@/services/api/generated/sdk.gen';
+
 import { expect, test } from '../support/browser/fixtures';
-import { assignTaskAs, COACH_PROFILE, linkAccounts } from '../support/link-fixtures';
+import { assignGroupTaskAs, assignTaskAs, COACH_PROFILE, linkAccounts } from '../support/link-fixtures';
 
 test('a coach filters assigned tasks by status and withdraws one', async ({ createAccount, openDevice }) => {
   const coach = await createAccount({ profile: COACH_PROFILE });
@@ -18,18 +20,43 @@ test('a coach filters assigned tasks by status and withdraws one', async ({ crea
   await expect(page.getByText('1 open task')).toBeVisible();
 });
 
-test('scrolling loads the second page of assigned tasks', async ({ createAccount, openDevice }) => {
-  const [coach, student] = await Promise.all([createAccount({ profile: COACH_PROFILE }), createAccount()]);
-  await linkAccounts(coach, student);
-  await assignTaskAs(coach, student, { title: 'Oldest task' });
-  await Promise.all(Array.from({ length: 50 }, () => assignTaskAs(coach, student)));
+test('a coach corrects an assignment for all its recipients', async ({ createAccount, openDevice }) => {
+  const coach = await createAccount({ profile: COACH_PROFILE });
+  const students = [await createAccount(), await createAccount()];
+  await Promise.all(students.map((student) => linkAccounts(coach, student)));
+  await assignGroupTaskAs(coach, students, { title: 'Limts' });
   const page = await openDevice(coach, '/coach/tasks');
-  await page.getByText('51 open tasks').hover();
+  const titleField = page.getByRole('textbox', { name: 'Task', exact: true });
+
+  await page.getByRole('button', { name: /^Limts/ }).click();
+  await page.getByRole('button', { name: 'Edit' }).click();
+  await titleField.click();
+  await titleField.fill('Limits');
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByRole('button', { name: /^Limits/ })).toContainText('2 students');
+  const { data } = await listAssignedTasks({ client: coach.client });
+  expect(data.tasks).toMatchObject([{ title: 'Limits' }, { title: 'Limits' }]);
+});
+
+test('scrolling loads an assignment that spans two pages of 200 tasks', async ({ createAccount, openDevice }) => {
+  const coach = await createAccount({ profile: COACH_PROFILE });
+  const students = await Promise.all(Array.from({ length: 7 }, () => createAccount()));
+  await Promise.all(students.map((student) => linkAccounts(coach, student)));
+  await assignGroupTaskAs(coach, students, { title: 'Oldest task' });
+  await Promise.all(
+    Array.from({ length: 28 }, (_, index) => assignGroupTaskAs(coach, students, { title: `Test ${index}` })),
+  );
+  const page = await openDevice(coach, '/coach/tasks');
+  const oldestRow = page.getByRole('button', { name: /^Oldest task/ });
+  await page.getByText('203 open tasks').hover();
 
   await expect(async () => {
     await page.mouse.wheel(0, 5000);
-    await expect(page.getByText('Oldest task')).toBeVisible({ timeout: 500 });
+    await expect(oldestRow).toBeVisible({ timeout: 500 });
   }).toPass();
+
+  await expect(oldestRow).toContainText('7 students');
 });
 
 test('a coach removes a student', async ({ createAccount, openDevice }) => {

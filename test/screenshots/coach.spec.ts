@@ -3,7 +3,9 @@ import type { Page } from '@playwright/test';
 import { removeLink } from '@/services/api/generated/sdk.gen';
 
 import { expect, test } from '../support/browser/fixtures';
-import { COACH_PROFILE, linkAccounts } from '../support/link-fixtures';
+import { assignGroupTaskAs, COACH_PROFILE, linkAccounts } from '../support/link-fixtures';
+import { buildRecord } from '../support/record-builders';
+import { uploadRecords } from '../support/server-accounts';
 
 function clickButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).last().click();
@@ -71,6 +73,23 @@ test('assigned tasks', async ({ t, getSeededAccount, openDevice, captureScreen }
   await captureScreen('coach-task');
   await clickButton(page, t('common.edit'));
   await captureScreen('coach-task-edit');
+});
+
+test('an assignment to several students', async ({ t, createAccount, openDevice, captureScreen }) => {
+  const coach = await createAccount({ profile: COACH_PROFILE });
+  const students = [await createAccount({ profile: { displayName: 'Can Demir' } }), await createAccount()];
+  await Promise.all(students.map((student) => linkAccounts(coach, student)));
+  const id = await assignGroupTaskAs(coach, students, {
+    title: 'Paragraf',
+    dueDate: '2027-01-10',
+    targetQuestionCount: 200,
+  });
+  await uploadRecords(students[0], { taskCompletions: [buildRecord('taskCompletions', { id })] });
+  const page = await openDevice(coach, '/coach/tasks');
+  await clickButton(page, /^Paragraf/);
+  await captureScreen('coach-assignment');
+  await clickButton(page, t('coach.tasks.withdraw'));
+  await captureScreen('coach-assignment-withdraw');
 });
 
 test('a new coach and a new student', async ({ t, createAccount, openDevice, captureScreen }) => {

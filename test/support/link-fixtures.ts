@@ -18,15 +18,24 @@ export async function sendMessagesAs({ client }: TestAccount, linkId: string, bo
   for (const body of bodies) await sendThreadMessage({ client, path: { linkId }, body: { id: randomUUID(), body } });
 }
 
-/** Returns the id of the new task. */
-export async function assignTaskAs(
+/** Returns the id of the new task, which is the same in each student's account. */
+export async function assignGroupTaskAs(
   { client }: TestAccount,
-  student: TestAccount,
+  students: TestAccount[],
   fields: Partial<CoachTaskFields> = {},
 ): Promise<string> {
   const taskId = randomUUID();
   const defaults = { title: 'Paragraph practice', note: '', dueDate: null, targetQuestionCount: null };
-  const recipients = [{ studentId: student.accountId, taskId }];
+  const recipients = students.map(({ accountId }) => ({ studentId: accountId, taskId }));
   await assignTasks({ client, body: { ...defaults, subject: null, topic: null, ...fields, recipients } });
   return taskId;
+}
+
+/** Returns the id of the new task. */
+export function assignTaskAs(
+  coach: TestAccount,
+  student: TestAccount,
+  fields?: Partial<CoachTaskFields>,
+): Promise<string> {
+  return assignGroupTaskAs(coach, [student], fields);
 }

@@ -47,7 +47,7 @@ export function RecipientSheet({ selectedIds, onChange, onClose }: Props): React
           />
         )}
         {listExamGroups(visibleStudents).map((group) => {
-          const label = `${formatExamChoice(translator, group)} ${group.students.length}`;
+          const label = `${formatExamChoice(translator, group)} (${group.students.length})`;
           return <Chip key={label} label={label} onPress={() => addStudents(group.students)} />;
         })}
       </>

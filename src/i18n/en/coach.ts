@@ -93,7 +93,7 @@ export const coach = {
       other: '%{count} students don’t have that subject or topic, so it was left off their task.',
     },
     invalidFields: 'Check the marked fields above.',
-    catalogHint: 'Subjects come from %{name}’s list and are matched by name for each student.',
+    catalogHint: 'Subjects come from %{name}’s list.',
     unlinked: 'One of the students is no longer linked, so nothing was saved. Try again to continue without them.',
   },
   recipients: {

@@ -93,7 +93,7 @@ export const coach: Translation<typeof english> = {
     assigned: { one: 'Görev verildi', other: '%{count} öğrenciye görev verildi' },
     unmatched: 'Seçilen ders veya konu %{count} öğrencinin listesinde olmadığı için görevine eklenmedi.',
     invalidFields: 'Yukarıda işaretli alanları kontrol edin.',
-    catalogHint: 'Dersler %{name} adlı öğrencinin listesinden gelir ve her öğrencide ada göre eşleştirilir.',
+    catalogHint: 'Kullanılan ders listesi: %{name}',
     unlinked:
       'Öğrencilerden biri artık listenizde olmadığı için görev kaydedilmedi. Kalan öğrencilerle devam etmek için tekrar deneyin.',
   },

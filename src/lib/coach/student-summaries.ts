@@ -19,7 +19,14 @@ export function needsAttention({ attentionReasons }: StudentSummary): boolean {
   return attentionReasons.length > 0;
 }
 
-/** Orders by number of attention reasons, then by name. `serverTime` makes the result independent of the device clock. */
+function getInactiveDayCount({ attentionReasons }: StudentSummary): number {
+  return attentionReasons.find((reason) => reason.kind === 'inactive')?.dayCount ?? 0;
+}
+
+/**
+ * Orders by number of attention reasons, then by days without focus, then by name.
+ * `serverTime` makes the result independent of the device clock.
+ */
 export function summarizeStudents({ students, serverTime }: CoachDashboard): StudentSummary[] {
   const nowMs = Date.parse(serverTime);
   return students
@@ -31,6 +38,7 @@ export function summarizeStudents({ students, serverTime }: CoachDashboard): Stu
     .sort(
       (left, right) =>
         right.attentionReasons.length - left.attentionReasons.length ||
+        getInactiveDayCount(right) - getInactiveDayCount(left) ||
         compareNames(left.displayName, right.displayName),
     );
 }

@@ -11,7 +11,7 @@ import { ApiFailure } from '../../support/fake-api';
 import { pressButton } from '../../support/press-button';
 import { renderApp } from '../../support/render-app';
 
-const flaggedStudent = buildOverview({ displayName: 'Can Demir', overdueTaskCount: 2 });
+const flaggedStudent = buildOverview({ displayName: 'Can Demir', examTrack: 'LGS', overdueTaskCount: 2 });
 
 /** Returns the mock that receives each request body of `POST /coach/tasks`. */
 async function openAssignSheet(url: string) {
@@ -27,10 +27,10 @@ async function submitTask(title: string, buttonName = 'Assign') {
   await pressButton(buttonName);
 }
 
-test('assigns a task to the students who need attention', async () => {
+test.each(['Needs attention 1', 'LGS (1)'])('assigns a task to the group %j', async (groupLabel) => {
   const postTasks = await openAssignSheet('/coach/tasks');
 
-  await pressButton('Needs attention 1');
+  await pressButton(groupLabel);
   await pressButton('Continue (1)');
   await submitTask('Limits');
 

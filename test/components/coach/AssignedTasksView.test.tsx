@@ -1,6 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildCoachOptions, buildCoachTask, buildTaskPage, LINKED_STUDENT_PATH } from '../../support/coach-builders';
+import {
+  buildCoachOptions,
+  buildCoachTask,
+  buildStudentDetail,
+  buildTaskPage,
+  LINKED_STUDENT_PATH,
+} from '../../support/coach-builders';
 import { ApiFailure } from '../../support/fake-api';
 import { pressButton } from '../../support/press-button';
 import { TEST_SUBJECT } from '../../support/record-builders';
@@ -24,11 +30,14 @@ test("shows each task's student and progress", async () => {
   expect(await screen.findByText('Elif Yılmaz · 24 / 40')).toBeOnTheScreen();
 });
 
-test("an edit keeps the subject when the student's catalog failed to load", async () => {
+test.each([
+  ["the student's catalog failed to load", new ApiFailure(500, 'internal_error')],
+  ['the student has deleted it', buildStudentDetail({ subjects: [{ ...TEST_SUBJECT, deletedAt: task.createdAt }] })],
+])('an edit keeps the subject when %s', async (_description, studentResponse) => {
   const putTask = jest.fn();
   await renderTasks({
     [`PUT ${TASK_PATH}`]: putTask,
-    [`GET ${LINKED_STUDENT_PATH}`]: new ApiFailure(500, 'internal_error'),
+    [`GET ${LINKED_STUDENT_PATH}`]: studentResponse,
   });
   fireEvent.press(await screen.findByText(task.title));
   await pressButton('Edit');

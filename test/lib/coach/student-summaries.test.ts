@@ -16,6 +16,18 @@ test('orders by number of attention reasons, then by the Turkish alphabet', () =
   expect(names).toEqual(['Zeynep', 'Yusuf', 'ceren', 'Çağla', 'Defne']);
 });
 
+test('among students with one reason, the longest without focus comes first', () => {
+  const dashboard = buildDashboard([
+    buildOverview({ displayName: 'Ali', overdueTaskCount: 2 }),
+    buildOverview({ displayName: 'Burak', lastSessionEndedAt: '2027-01-04T07:00:00.000Z' }),
+    buildOverview({ displayName: 'Zeynep', lastSessionEndedAt: '2026-12-15T07:00:00.000Z' }),
+  ]);
+
+  const names = summarizeStudents(dashboard).map(({ displayName }) => displayName);
+
+  expect(names).toEqual(['Zeynep', 'Burak', 'Ali']);
+});
+
 test("the week's figures start on the student's Monday", () => {
   const [student] = summarizeStudents(buildDashboard([buildOverview({ recentDays: buildRecentDays(90, 60) })]));
 
