@@ -9,38 +9,37 @@ import { HeroCard } from '@/components/ui/HeroCard';
 import type { IconName } from '@/components/ui/Icon';
 import { Mascot } from '@/components/ui/Mascot';
 import { Text } from '@/components/ui/Text';
-import { useTargetDetails } from '@/hooks/study/useTargetDetails';
 import { useStartFocus } from '@/hooks/timer/useStartFocus';
 import { useTimerState } from '@/hooks/timer/useTimerState';
 import { useAccountState } from '@/hooks/useAccountState';
 import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
-import type { Translate } from '@/i18n/translate';
 import type { DayProgress } from '@/lib/day-progress';
-import { setLastTarget } from '@/services/study/last-target';
+import { formatHeroHeadline } from '@/services/home/hero-headline';
+import { changeTimerTarget } from '@/services/timer/timer-actions';
 import { selectTimerTarget } from '@/services/timer/timer-selectors';
 import { SPACE } from '@/theme/metrics';
 import { getTimerAppearance } from '@/theme/timer-appearance';
 
+import { HeroTargetButton } from './HeroTargetButton';
+
+const MIN_MASCOT_SIZE = 76;
+const MAX_MASCOT_SIZE = 124;
+/** The part of the screen's width that the padding and a one-line headline need. */
+const RESERVED_WIDTH = 260;
+
 type Props = { progress: DayProgress };
 
-function getHeadline(t: Translate, { goal, isGoalMet, minutes, totals }: DayProgress): string {
-  if (goal === null) return t('home.hero.noGoal');
-  if (isGoalMet) return t('home.hero.goalMet');
-  if (minutes < goal.dailyMinutesGoal) return t('home.hero.minutesLeft', { count: goal.dailyMinutesGoal - minutes });
-  return t('home.hero.questionsLeft', { count: goal.dailyQuestionsGoal - totals.solved });
-}
-
 export function FocusHero({ progress }: Props): ReactElement {
-  const { store } = useServices();
+  const services = useServices();
   const { t } = useTranslator();
   const { isDark } = useTheme();
-  const mascotSize = useWindowDimensions().width < 360 ? 84 : 124;
+  const { width, fontScale } = useWindowDimensions();
+  const mascotSize = Math.min(MAX_MASCOT_SIZE, Math.max(MIN_MASCOT_SIZE, width / fontScale - RESERVED_WIDTH));
   const target = useAccountState(selectTimerTarget);
   const timerState = useTimerState();
   const startFocus = useStartFocus();
-  const { label: targetLabel } = useTargetDetails(target);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   function getAction(): { icon: IconName; label: string; onPress: () => void } {
@@ -57,19 +56,23 @@ export function FocusHero({ progress }: Props): ReactElement {
     <HeroCard style={styles.card}>
       <View style={styles.content}>
         <ExamCountdownTag />
-        <Text variant="heading" color="onHero">
-          {target ? getHeadline(t, progress) : t('home.hero.firstSubjectTitle')}
+        <Text variant="heading" color="onHero" role="heading">
+          {target ? formatHeroHeadline(t, progress, timerState) : t('home.hero.firstSubjectTitle')}
         </Text>
-        <Text variant="caption" color="onHero" numberOfLines={2}>
-          {target ? targetLabel : t('home.hero.firstSubjectMessage')}
-        </Text>
+        {target ? (
+          <HeroTargetButton target={target} onPress={() => setIsPickerOpen(true)} />
+        ) : (
+          <Text variant="caption" color="onHero">
+            {t('home.hero.firstSubjectMessage')}
+          </Text>
+        )}
         <Button {...getAction()} variant={isDark ? 'primary' : 'surface'} style={styles.button} />
       </View>
       <Mascot pose={timerState.phase ? getTimerAppearance(timerState).pose : idlePose} size={mascotSize} />
       {isPickerOpen && (
         <TargetSheet
           target={null}
-          onSelect={(selectedTarget) => setLastTarget(store, selectedTarget)}
+          onSelect={(selectedTarget) => changeTimerTarget(services, selectedTarget)}
           onClose={() => setIsPickerOpen(false)}
         />
       )}

@@ -8,23 +8,24 @@ import { createStylesHook } from '@/hooks/useStyles';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
 import type { LocalDate } from '@/lib/local-date';
+import { RADII } from '@/theme/metrics';
 
-const MARK_SIZE = 26;
+type Props = { date: LocalDate; today: LocalDate; isGoalMet: boolean };
 
-type Props = { date: LocalDate; isToday: boolean; isGoalMet: boolean };
-
-export function StreakDay({ date, isToday, isGoalMet }: Props): ReactElement {
+export function StreakDay({ date, today, isGoalMet }: Props): ReactElement {
   const { t, formatWeekday, formatDate } = useTranslator();
   const { gradients } = useTheme();
   const styles = useStyles();
-  const label = t(isGoalMet ? 'home.dayGoalMet' : 'home.dayGoalOpen', { day: formatDate(date, 'weekdayDayMonth') });
+  const isToday = date === today;
+  const day = formatDate(date, 'weekdayDayMonth');
+  const resultLabel = t(isGoalMet ? 'home.dayGoalMet' : 'home.dayGoalOpen', { day });
 
   return (
-    <View accessible role="img" aria-label={label} style={styles.day}>
+    <View accessible role="img" aria-label={date > today ? day : resultLabel} style={styles.day}>
       {isGoalMet ? (
         <View style={styles.mark}>
-          <GradientFill colors={gradients.streak} borderRadius={MARK_SIZE / 2} />
-          <Icon name="flame" size={16} color="onPrimary" />
+          <GradientFill colors={gradients.streak} borderRadius={RADII.pill} />
+          <Icon name="flame" size={14} color="onPrimary" />
         </View>
       ) : (
         <View style={[styles.mark, isToday ? styles.todayMark : styles.emptyMark]} />
@@ -37,13 +38,15 @@ export function StreakDay({ date, isToday, isGoalMet }: Props): ReactElement {
 }
 
 const useStyles = createStylesHook(({ colors, gradients }) => ({
-  day: { alignItems: 'center', gap: 2 },
+  day: { flex: 1, alignItems: 'center', gap: 2 },
   mark: {
-    width: MARK_SIZE,
-    height: MARK_SIZE,
+    width: '100%',
+    maxWidth: 26,
+    maxHeight: 26,
+    aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: MARK_SIZE / 2,
+    borderRadius: RADII.pill,
   },
   emptyMark: { backgroundColor: colors.surfaceInset },
   todayMark: { borderWidth: 2, borderStyle: 'dashed', borderColor: gradients.streak[1] },

@@ -36,9 +36,9 @@ export function StreakStrip({ streak }: Props): ReactElement {
           </Text>
         </View>
       </Row>
-      <Row gap={SPACE.xs} style={styles.days}>
+      <Row gap={2} style={styles.days}>
         {listWeekDates(today).map((date) => (
-          <StreakDay key={date} date={date} isToday={date === today} isGoalMet={isGoalMetOn(history, date)} />
+          <StreakDay key={date} date={date} today={today} isGoalMet={isGoalMetOn(history, date)} />
         ))}
       </Row>
     </Row>
@@ -48,5 +48,6 @@ export function StreakStrip({ streak }: Props): ReactElement {
 const styles = StyleSheet.create({
   strip: { flexWrap: 'wrap', justifyContent: 'center', columnGap: SPACE.md },
   unit: { marginTop: -SPACE.xs },
-  days: { flexGrow: 1, justifyContent: 'space-between' },
+  // The days shrink to this basis, and wrap below the count only with large text.
+  days: { flexGrow: 1, flexBasis: 140 },
 });

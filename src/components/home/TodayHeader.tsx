@@ -34,7 +34,8 @@ export function TodayHeader(): ReactElement {
         <Text
           variant={isNarrow ? 'section' : 'heading'}
           role="heading"
-          numberOfLines={1}
+          numberOfLines={isNarrow ? 2 : 1}
+          maxFontSizeMultiplier={1.4}
           adjustsFontSizeToFit
           style={styles.greeting}
         >

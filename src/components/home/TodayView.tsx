@@ -12,6 +12,7 @@ import { useTranslator } from '@/hooks/useTranslator';
 import { FocusHero } from './FocusHero';
 import { ProgressCard } from './ProgressCard';
 import { ShortcutsCard } from './ShortcutsCard';
+import { StarterListCard } from './StarterListCard';
 
 export function TodayView(): ReactElement {
   const { t } = useTranslator();
@@ -22,6 +23,7 @@ export function TodayView(): ReactElement {
   return (
     <ScreenScroll isRefreshable>
       <FocusHero progress={progress} />
+      <StarterListCard />
       <ProgressCard progress={progress} onEditGoal={() => setIsGoalSheetOpen(true)} />
       {progress.goal === null && (
         <MascotMessage
