@@ -6,6 +6,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionTitle } from '@/components/ui/SectionTitle';
+import { useFreezableList } from '@/hooks/tasks/useFreezableList';
 import { useAccountState } from '@/hooks/useAccountState';
 import { useTranslator } from '@/hooks/useTranslator';
 import { selectOpenTasks } from '@/services/tasks/task-selectors';
@@ -14,7 +15,7 @@ import { SelectedTaskSheet } from './SelectedTaskSheet';
 import { StudentTaskRow } from './StudentTaskRow';
 import { TaskFormSheet } from './TaskFormSheet';
 
-const MAX_SHOWN_COUNT = 4;
+const MAX_ROW_COUNT = 4;
 
 function openTaskList(): void {
   router.navigate('/student/tasks');
@@ -23,38 +24,31 @@ function openTaskList(): void {
 /** Today's section of the open tasks that are due first. */
 export function OpenTasksSection(): ReactElement {
   const { t } = useTranslator();
-  const openTasks = useAccountState(selectOpenTasks);
+  const [openTasks, freezeTasks] = useFreezableList(useAccountState(selectOpenTasks));
   const [selectedTaskId, setSelectedTaskId] = useState<string | null>(null);
   const [isAdding, setIsAdding] = useState(false);
-  const hiddenCount = openTasks.length - MAX_SHOWN_COUNT;
+  const isEmpty = openTasks.length === 0;
+  const linkLabel =
+    openTasks.length > MAX_ROW_COUNT ? t('tasks.seeAll', { count: openTasks.length }) : t('common.seeAll');
 
   return (
     <>
       <SectionTitle
         title={t('common.tabs.tasks')}
-        trailing={<Button label={t('common.seeAll')} variant="link" isCompact onPress={openTaskList} />}
+        trailing={<Button label={linkLabel} variant="link" isCompact onPress={openTaskList} />}
       />
       <ListCard>
-        {openTasks.slice(0, MAX_SHOWN_COUNT).map((task) => (
-          <StudentTaskRow key={task.id} task={task} onOpen={setSelectedTaskId} />
+        {openTasks.slice(0, MAX_ROW_COUNT).map((task) => (
+          <StudentTaskRow key={task.id} task={task} onOpen={setSelectedTaskId} onToggle={freezeTasks} />
         ))}
-        {hiddenCount > 0 ? (
-          <Button
-            label={t('tasks.moreCount', { count: hiddenCount })}
-            variant="link"
-            isCompact
-            onPress={openTaskList}
-          />
-        ) : (
-          <ListRow
-            title={t('tasks.add')}
-            titleColor="primary"
-            subtitle={openTasks.length === 0 ? t('tasks.empty.message') : undefined}
-            leading={<IconTile icon="add" size={openTasks.length === 0 ? undefined : 26} />}
-            trailing={null}
-            onPress={() => setIsAdding(true)}
-          />
-        )}
+        <ListRow
+          title={t('tasks.add')}
+          titleColor="primary"
+          subtitle={isEmpty ? t('tasks.empty.message') : undefined}
+          leading={<IconTile icon="add" size={isEmpty ? undefined : 26} />}
+          trailing={null}
+          onPress={() => setIsAdding(true)}
+        />
       </ListCard>
       <SelectedTaskSheet taskId={selectedTaskId} onClose={() => setSelectedTaskId(null)} />
       {isAdding && <TaskFormSheet onClose={() => setIsAdding(false)} />}

@@ -14,22 +14,29 @@ import { useTranslator } from '@/hooks/useTranslator';
 import { getFirstName } from '@/lib/person-name';
 import { isTargetReached } from '@/lib/tasks/task-progress';
 import type { TrackedTask } from '@/lib/tasks/task-status';
-import { selectTaskTarget } from '@/services/tasks/task-selectors';
+import { selectTask, selectTaskTarget } from '@/services/tasks/task-selectors';
 import { SIZES, SPACE } from '@/theme/metrics';
 
 import { TaskRow } from './TaskRow';
 
-type Props = { task: TrackedTask; onOpen: (taskId: string) => void };
+type Props = { task: TrackedTask; onOpen: (taskId: string) => void; onToggle: () => void };
 
-export function StudentTaskRow({ task, onOpen }: Props): ReactElement {
+export function StudentTaskRow({ task: listedTask, onOpen, onToggle }: Props): ReactElement {
   const { t } = useTranslator();
   const toggleTask = useTaskToggle();
   const startFocus = useStartFocus();
+  // A frozen list passes the version from before the toggle.
+  const task = useAccountState((state) => selectTask(state, listedTask.id)) ?? listedTask;
   const summary = useTaskSummary(task);
   const target = useAccountState((state) => selectTaskTarget(state, task));
   const { subject, topic } = useTargetDetails(task);
   const isDone = task.doneAt !== null;
   const coachLabel = task.coachName && t('tasks.fromCoach', { name: getFirstName(task.coachName) });
+
+  function handleToggle(): void {
+    onToggle();
+    toggleTask(task);
+  }
 
   return (
     <View>
@@ -42,7 +49,7 @@ export function StudentTaskRow({ task, onOpen }: Props): ReactElement {
             role="checkbox"
             aria-label={task.title}
             aria-checked={isDone}
-            onPress={() => toggleTask(task)}
+            onPress={handleToggle}
             style={styles.checkbox}
           >
             <Checkmark isChecked={isDone} />
@@ -66,7 +73,7 @@ export function StudentTaskRow({ task, onOpen }: Props): ReactElement {
           icon="trophy"
           variant="secondary"
           isCompact
-          onPress={() => toggleTask(task)}
+          onPress={handleToggle}
           style={styles.completeButton}
         />
       )}

@@ -7,6 +7,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { createStylesHook } from '@/hooks/useStyles';
+import { useTheme } from '@/hooks/useTheme';
 import { useToday } from '@/hooks/useToday';
 import { useTranslator } from '@/hooks/useTranslator';
 import { getProgressRatio } from '@/lib/goals';
@@ -22,6 +23,7 @@ type Props = { task: TaskSummary; subject?: SubjectSummary | null; topic?: Topic
 /** Every field of a task, for a reader who cannot edit it. */
 export function TaskFacts({ task, subject, topic }: Props): ReactElement {
   const translator = useTranslator();
+  const { gradients } = useTheme();
   const styles = useStyles();
   const dueLabel = formatDueLabel(translator, task, useToday());
   const { t, formatDate } = translator;
@@ -47,7 +49,7 @@ export function TaskFacts({ task, subject, topic }: Props): ReactElement {
             subtitle={t('tasks.form.target')}
             trailing={
               <View style={styles.progress}>
-                <LinearProgress progress={getProgressRatio(solved, target)} color="questions" height={8} />
+                <LinearProgress progress={getProgressRatio(solved, target)} color={gradients.questions[1]} height={8} />
               </View>
             }
           />

@@ -6,6 +6,7 @@ import { Row } from '@/components/ui/Row';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useTheme } from '@/hooks/useTheme';
 import { useToday } from '@/hooks/useToday';
 import { useTranslator } from '@/hooks/useTranslator';
 import { getProgressRatio } from '@/lib/goals';
@@ -25,6 +26,7 @@ type Props = {
 
 export function TaskRow({ task, details = [], leading, trailing, onPress }: Props): ReactElement {
   const translator = useTranslator();
+  const { gradients } = useTheme();
   const dueLabel = formatDueLabel(translator, task, useToday());
   const { status, solvedCount: solved, targetQuestionCount: target } = task;
   const isDone = status === 'done';
@@ -56,7 +58,7 @@ export function TaskRow({ task, details = [], leading, trailing, onPress }: Prop
         <View style={styles.progress}>
           <LinearProgress
             progress={getProgressRatio(solved, target)}
-            color={solved >= target ? 'success' : 'questions'}
+            color={solved >= target ? 'success' : gradients.questions[1]}
           />
         </View>
       )}

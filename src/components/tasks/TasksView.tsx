@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 
 import { ListCardItem } from '@/components/ui/ListCardItem';
+import { useFreezableList } from '@/hooks/tasks/useFreezableList';
 import { useTaskList } from '@/hooks/tasks/useTaskList';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { useScreenPadding } from '@/hooks/useScreenPadding';
@@ -16,20 +17,22 @@ type Props = { onAdd: () => void; onOpen: (taskId: string) => void };
 export function TasksView({ onAdd, onOpen }: Props): ReactElement {
   const padding = useScreenPadding();
   const refreshControl = useRefreshControl();
-  const { items, hasOpenTasks, loadOlderTasks } = useTaskList();
+  const { items, loadOlderTasks } = useTaskList();
+  const [visibleItems, freezeItems] = useFreezableList(items);
+  const hasOpenTasks = visibleItems.some(({ kind, key }) => kind === 'group' && key !== 'done');
 
   function renderItem({ item }: { item: TaskListItem }): ReactElement {
     if (item.kind === 'group') return <TaskGroupHeader group={item.key} taskCount={item.taskCount} />;
     return (
       <ListCardItem isFirst={item.isFirst} isLast={item.isLast}>
-        <StudentTaskRow task={item.task} onOpen={onOpen} />
+        <StudentTaskRow task={item.task} onOpen={onOpen} onToggle={freezeItems} />
       </ListCardItem>
     );
   }
 
   return (
     <FlashList
-      data={items}
+      data={visibleItems}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.kind}

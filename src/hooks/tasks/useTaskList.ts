@@ -8,7 +8,7 @@ import { selectDoneTasks, selectOpenTasks } from '@/services/tasks/task-selector
 const DONE_PAGE_SIZE = 30;
 
 /** Returns every open task and the latest done ones, in groups. */
-export function useTaskList(): { items: TaskListItem[]; hasOpenTasks: boolean; loadOlderTasks: () => void } {
+export function useTaskList(): { items: TaskListItem[]; loadOlderTasks: () => void } {
   const today = useToday();
   const [doneLimit, setDoneLimit] = useState(DONE_PAGE_SIZE);
   const openTasks = useAccountState(selectOpenTasks);
@@ -16,7 +16,6 @@ export function useTaskList(): { items: TaskListItem[]; hasOpenTasks: boolean; l
 
   return {
     items: useMemo(() => listTaskItems([...openTasks, ...doneTasks], today), [openTasks, doneTasks, today]),
-    hasOpenTasks: openTasks.length > 0,
-    loadOlderTasks: () => setDoneLimit(doneLimit + DONE_PAGE_SIZE),
+    loadOlderTasks: () => setDoneLimit(doneTasks.length + DONE_PAGE_SIZE),
   };
 }

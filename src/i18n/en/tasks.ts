@@ -36,5 +36,5 @@ export const tasks = {
     message: 'Homework, a review or a question target: write it down, then tick it off.',
   },
   allDone: { title: 'All done!', message: 'No task is waiting. Take a break, or plan the next one.' },
-  moreCount: { one: '%{count} more task', other: '%{count} more tasks' },
+  seeAll: 'See all (%{count})',
 };

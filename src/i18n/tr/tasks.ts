@@ -36,5 +36,5 @@ export const tasks: Translation<typeof english> = {
     message: 'Ödev, tekrar ya da soru hedefi: yaz, bitince işaretle.',
   },
   allDone: { title: 'Hepsi tamam!', message: 'Bekleyen görevin yok. Mola ver ya da yenisini planla.' },
-  moreCount: '%{count} görev daha',
+  seeAll: 'Tümü (%{count})',
 };

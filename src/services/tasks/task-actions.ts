@@ -1,3 +1,4 @@
+import type { TrackedTask } from '@/lib/tasks/task-status';
 import type { Services } from '@/services/create-services';
 
 import type { TaskValues } from './task-schema';
@@ -18,4 +19,9 @@ export function setTaskDone({ records }: Services, taskId: string, isDone: boole
   // Server time, because progress compares `doneAt` with the `createdAt` of entries.
   const doneAt = isDone ? new Date(records.getServerNowMs()).toISOString() : null;
   records.saveRecord('taskCompletions', taskId, { doneAt });
+}
+
+/** Undoes `setTaskDone`. It restores the earlier `doneAt`, at which the task's progress ends. */
+export function restoreTaskCompletion({ records }: Services, { id, doneAt }: TrackedTask): void {
+  records.saveRecord('taskCompletions', id, { doneAt });
 }

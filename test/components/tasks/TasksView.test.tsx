@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { selectOpenTasks } from '@/services/tasks/task-selectors';
+import { selectOpenTasks, selectTask } from '@/services/tasks/task-selectors';
 import { selectActivePhase } from '@/services/timer/timer-selectors';
 
 import { pressButton } from '../../support/press-button';
@@ -60,4 +60,32 @@ test('reaching the question target offers completion and leaves the task open', 
 
   expect(await screen.findByText('Question target reached: Chain rule')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Mark done: Chain rule' })).toBeOnTheScreen();
+});
+
+test('a completed task stays in its position on Today, so a double tap cannot reach the next task', async () => {
+  await renderApp('/student/today', { records: { ...records, tasks: [TASK, buildRecord('tasks')] } });
+
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'Chain rule' }));
+
+  expect(screen.getAllByRole('checkbox')[0]).toBeChecked();
+});
+
+test('a completed task then moves to the done group', async () => {
+  const { advanceTime } = await renderApp('/student/tasks', { records });
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'Chain rule' }));
+
+  await advanceTime(1000);
+
+  expect(screen.getByRole('heading', { name: 'Done' })).toBeOnTheScreen();
+});
+
+test('undoing a reopening restores the original completion time', async () => {
+  const doneAt = '2027-01-05T09:00:00.000Z';
+  const taskCompletions = [buildRecord('taskCompletions', { id: TASK.id, doneAt })];
+  const { services } = await renderApp('/student/tasks', { records: { ...records, taskCompletions } });
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'Chain rule' }));
+
+  await pressButton('Undo');
+
+  expect(selectTask(services.store.getState(), TASK.id)?.doneAt).toBe(doneAt);
 });
