@@ -17,3 +17,19 @@ test('the week selector switches the totals, and a bar opens its day', async ({ 
 
   await expect(page.getByRole('dialog').getByText('50 min · 20 questions')).toBeVisible();
 });
+
+test('the previous week button keeps its position when the dates get longer', async ({
+  t,
+  createAccount,
+  openDevice,
+}) => {
+  const page = await openDevice(await createAccount({ records: buildGoalDays(['2026-12-01']) }), '/student/stats');
+  const previousButton = page.getByRole('button', { name: t('stats.week.previous') });
+  await expect(previousButton).toBeVisible();
+  const expectedBox = await previousButton.boundingBox();
+
+  await previousButton.click();
+
+  await expect(page.getByText('28 Dec – 3 Jan')).toBeVisible();
+  await expect.poll(() => previousButton.boundingBox()).toEqual(expectedBox);
+});

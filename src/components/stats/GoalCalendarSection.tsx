@@ -5,6 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { CalendarHeatmap, type HeatmapDay } from '@/components/ui/charts/CalendarHeatmap';
 import { HeatmapCell } from '@/components/ui/charts/HeatmapCell';
 import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Row';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
 import { useTranslator } from '@/hooks/useTranslator';
@@ -13,7 +14,6 @@ import { listWeekDates, type LocalDate } from '@/lib/local-date';
 import { getDayOfMonth, getGoalLevel, getMonthStart, listMonthWeeks, shiftMonth } from '@/lib/stats/goal-calendar';
 import { getFirstStudyDate } from '@/lib/stats/lifetime-stats';
 import type { StudyHistory } from '@/lib/streak';
-import { Row } from '@/components/ui/Row';
 import { SPACE } from '@/theme/metrics';
 
 /** Indexed by `GoalLevel`. */

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { TotalsTiles } from '@/components/subjects/TotalsTiles';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { Mascot } from '@/components/ui/Mascot';
+import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useTranslator } from '@/hooks/useTranslator';
 import type { LifetimeStats } from '@/lib/stats/lifetime-stats';
-import { Row } from '@/components/ui/Row';
 
 type Props = { lifetime: LifetimeStats };
 

@@ -25,5 +25,6 @@ export function StatsHeader({ source: { history, today }, weekStart, onChangeWee
 }
 
 const styles = StyleSheet.create({
-  selector: { maxWidth: '55%' },
+  // A fixed width keeps the arrows in position across repeated taps, whatever the length of the dates.
+  selector: { width: 188, maxWidth: '55%' },
 });

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
+import { Row } from '@/components/ui/Row';
 import { useTranslator } from '@/hooks/useTranslator';
 import { getAccuracy, getNet } from '@/lib/question-counts';
 import type { ExamTrack } from '@/lib/records';
 import type { LifetimeStats } from '@/lib/stats/lifetime-stats';
 import type { StudyTotals } from '@/lib/study-totals';
-import { Row } from '@/components/ui/Row';
 import { SPACE } from '@/theme/metrics';
 
 import { HighlightCard } from './HighlightCard';
@@ -35,13 +35,13 @@ export function StatsHighlights({ weekTotals, lifetime, examTrack }: Props): Rea
       <Row gap={SPACE.md}>
         <HighlightCard
           icon="flame"
-          color="minutes"
+          color="streak"
           value={t('common.units.days', { count: lifetime.currentStreak })}
           label={t('stats.currentStreak')}
         />
         <HighlightCard
           icon="trophy"
-          color="streak"
+          color="primary"
           value={t('common.units.days', { count: lifetime.bestStreak })}
           label={t('stats.bestStreak')}
         />

@@ -50,13 +50,13 @@ export function StatsReport({ source, week, weekSummary, onOpenSubject }: Props)
         subjects={subjects}
         onPressDay={setOpenDate}
       />
+      <StatsHighlights weekTotals={stats.totals} lifetime={lifetime} examTrack={examTrack} />
       <SubjectTotalsCard
         subjectTotals={stats.subjectTotals}
         metric={metric}
         subjects={subjects}
         examTrack={examTrack}
       />
-      <StatsHighlights weekTotals={stats.totals} lifetime={lifetime} examTrack={examTrack} />
       <WeekGoalsSection stats={stats} />
       {weekSummary}
       <TopicAccuracySection rankedTopics={lifetime.rankedTopics} onOpenSubject={onOpenSubject} />

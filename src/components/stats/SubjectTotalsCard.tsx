@@ -2,8 +2,6 @@ import type { ReactElement } from 'react';
 
 import { ProgressBarRow } from '@/components/subjects/ProgressBarRow';
 import { ListCard } from '@/components/ui/ListCard';
-import { ListRow } from '@/components/ui/ListRow';
-import { Mascot } from '@/components/ui/Mascot';
 import { useSubjectLegend } from '@/hooks/stats/useSubjectLegend';
 import { useTranslator } from '@/hooks/useTranslator';
 import type { ExamTrack } from '@/lib/records';
@@ -25,19 +23,12 @@ type Props = {
 };
 
 /** Also the chart's legend: each row has the color of its segments. */
-export function SubjectTotalsCard({ subjectTotals, metric, subjects, examTrack }: Props): ReactElement {
+export function SubjectTotalsCard({ subjectTotals, metric, subjects, examTrack }: Props): ReactElement | null {
   const translator = useTranslator();
   const getLegendEntry = useSubjectLegend(subjects);
   const rankedSubjects = rankSubjects(subjectTotals, metric);
   const [topSubject] = rankedSubjects;
-
-  if (!topSubject) {
-    return (
-      <ListCard>
-        <ListRow title={translator.t(`stats.emptyWeek.${metric}`)} leading={<Mascot pose="break" size={52} />} />
-      </ListCard>
-    );
-  }
+  if (!topSubject) return null;
 
   return (
     <ListCard>

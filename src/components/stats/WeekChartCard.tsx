@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import type { BarSegment } from '@/components/ui/charts/StackedBar';
 import { DailyBarChart, type ChartBar } from '@/components/ui/charts/DailyBarChart';
+import type { BarSegment } from '@/components/ui/charts/StackedBar';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -25,6 +25,7 @@ import { ZERO_TOTALS } from '@/lib/study-totals';
 import { formatMetric } from '@/services/stats/stats-labels';
 import { SPACE } from '@/theme/metrics';
 
+import { EmptyChartMessage } from './EmptyChartMessage';
 import { WeekChangeTag } from './WeekChangeTag';
 
 type Props = {
@@ -47,6 +48,7 @@ export function WeekChartCard({ stats, metric, weekStart, today, subjects, onPre
   const translator = useTranslator();
   const getLegendEntry = useSubjectLegend(subjects);
   const { t, formatDate, formatWeekday } = translator;
+  const weekValue = getMetricValue(stats.totals, metric);
   const changePercent = getChangePercent(stats, metric);
   const latestTarget = stats.days.at(-1)?.targets[metric] ?? 0;
   const rankedSubjects = rankSubjects(stats.subjectTotals, metric);
@@ -80,11 +82,15 @@ export function WeekChartCard({ stats, metric, weekStart, today, subjects, onPre
           {getWeekTitle(translator, weekStart, today)}
         </Text>
         <View style={styles.line}>
-          <Text variant="title">{formatMetric(translator, getMetricValue(stats.totals, metric), metric)}</Text>
-          {changePercent !== null && <WeekChangeTag changePercent={changePercent} />}
+          <Text variant="title">{formatMetric(translator, weekValue, metric)}</Text>
+          {/* Every week starts at 0, which would read "100% less" each Monday morning. */}
+          {changePercent !== null && weekValue > 0 && <WeekChangeTag changePercent={changePercent} />}
         </View>
       </View>
-      <DailyBarChart bars={bars} onPressBar={onPressDay} />
+      <View>
+        <DailyBarChart bars={bars} onPressBar={onPressDay} />
+        {rankedSubjects.length === 0 && <EmptyChartMessage metric={metric} />}
+      </View>
       <View style={styles.line}>
         {latestTarget > 0 && (
           <Row gap={SPACE.xs}>

@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 
 import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { createStylesHook } from '@/hooks/useStyles';
@@ -9,7 +10,6 @@ import { DAYS_PER_WEEK, getWeekStart, shiftDate, type LocalDate } from '@/lib/lo
 import { getFirstStudyDate } from '@/lib/stats/lifetime-stats';
 import type { StudyHistory } from '@/lib/streak';
 import { formatWeekRange } from '@/services/stats/stats-labels';
-import { Row } from '@/components/ui/Row';
 import { RADII, SIZES } from '@/theme/metrics';
 
 type Props = {

@@ -11,7 +11,7 @@ export const stats: Translation<typeof english> = {
   unknownSubject: 'Diğer ders',
   accuracyValue: '%{percent} başarı',
   netValue: '%{net} net',
-  emptyDay: 'Bu güne ait kayıt yok.',
+  emptyDay: 'Bu tarihte kayıt yok.',
   emptyWeek: { minutes: 'Bu haftaya ait çalışma yok', questions: 'Bu haftaya ait soru yok' },
   empty: {
     title: 'İstatistiklerin burada birikecek',

@@ -48,3 +48,10 @@ test('the open screen moves to the new week on Monday', async () => {
 
   expect(await screen.findByText('Jan 11 – 17')).toBeOnTheScreen();
 });
+
+test('a week with no study yet shows the comparison without a percentage', async () => {
+  await renderApp('/student/stats', { records: buildGoalDays(['2026-12-29']) });
+
+  expect(await screen.findByText('Same days last week: 50 min')).toBeOnTheScreen();
+  expect(screen.queryAllByText('100% less').length).toBe(0);
+});
