@@ -2,16 +2,17 @@ import type { ReactElement } from 'react';
 
 import { PushPermissionBanner } from '@/components/push/PushPermissionBanner';
 import { CardListView } from '@/components/ui/CardListView';
-import { MascotMessage } from '@/components/ui/MascotMessage';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { useInbox } from '@/hooks/inbox/useInbox';
-import { useProfile } from '@/hooks/useProfile';
-import { useTranslator } from '@/hooks/useTranslator';
+import { useIsOffline } from '@/hooks/useIsOffline';
+import { useRefresh } from '@/hooks/useRefresh';
 
+import { EmptyInbox } from './EmptyInbox';
 import { NotificationRow } from './NotificationRow';
 
 export function InboxView(): ReactElement {
-  const { t } = useTranslator();
-  const { role } = useProfile();
+  const isOffline = useIsOffline();
+  const { refreshData } = useRefresh();
   const { notifications, loadOlderNotifications } = useInbox();
 
   return (
@@ -20,10 +21,8 @@ export function InboxView(): ReactElement {
       renderRow={(notification) => <NotificationRow notification={notification} />}
       onEndReached={loadOlderNotifications}
     >
-      <PushPermissionBanner />
-      {notifications.length === 0 && (
-        <MascotMessage pose="break" title={t('inbox.empty.title')} message={t(`inbox.empty.${role}`)} />
-      )}
+      {isOffline ? <OfflineBanner onRetry={refreshData} /> : <PushPermissionBanner />}
+      {notifications.length === 0 && <EmptyInbox />}
     </CardListView>
   );
 }

@@ -1,12 +1,13 @@
 import { useMemo, useSyncExternalStore } from 'react';
 
 import { useAccountState } from '@/hooks/useAccountState';
+import { useLocalValue } from '@/hooks/useLocalValue';
 import { useRecord } from '@/hooks/useRecord';
 import { useServices } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
 import type { InboxNotification } from '@/lib/records';
 import { buildReminderEntry } from '@/lib/reminders/reminder-entry';
-import { selectIsGoalMetOn, selectReminderTime } from '@/services/reminders/reminder-selectors';
+import { REMINDER_SET_AT_MS, selectIsGoalMetOn, selectReminderTime } from '@/services/reminders/reminder-selectors';
 
 const CLOCK_POLL_INTERVAL_MS = 5000;
 
@@ -28,9 +29,9 @@ export function useDueReminder(): InboxNotification | null {
     [reminderTime, today],
   );
   const storedEntry = useRecord('notifications', entry?.id ?? null);
-  const isDue = useSyncExternalStore(
-    subscribeToClock,
-    () => entry !== null && clock.getNowMs() >= Date.parse(entry.createdAt),
-  );
-  return isDue && !storedEntry ? entry : null;
+  const dueAtMs = entry ? Date.parse(entry.createdAt) : Infinity;
+  const isDue = useSyncExternalStore(subscribeToClock, () => clock.getNowMs() >= dueAtMs);
+  // A time that had already passed when it was chosen applies from tomorrow.
+  const wasScheduled = useLocalValue(REMINDER_SET_AT_MS) < dueAtMs;
+  return isDue && wasScheduled && !storedEntry ? entry : null;
 }

@@ -7,8 +7,7 @@ import { useServices } from '@/hooks/useServices';
 import { useTranslator } from '@/hooks/useTranslator';
 import type { InboxNotification } from '@/lib/records';
 import { markNotificationsRead } from '@/services/inbox/inbox-actions';
-import { selectProfile } from '@/services/storage/record-selectors';
-import { selectActivePhase } from '@/services/timer/timer-selectors';
+import { selectActivePhase, selectEndedBlock } from '@/services/timer/timer-selectors';
 
 import { useDueReminder } from './useDueReminder';
 
@@ -23,9 +22,8 @@ export function useReminderAlert(): void {
 
   const showAlert = useEffectEvent((reminder: InboxNotification) => {
     const state = services.store.getState();
-    // Choosing a time that has already passed today must not raise the alert at once.
-    const wasSetAfterDueTime = (selectProfile(state)?.updatedAt ?? '') > reminder.createdAt;
-    if (wasSetAfterDueTime || selectActivePhase(state) !== null) return;
+    const isStudying = selectActivePhase(state) !== null || selectEndedBlock(state) !== null;
+    if (isStudying) return;
 
     const markRead = (): void => markNotificationsRead(services, [reminder]);
     function acceptReminder(): void {

@@ -15,6 +15,7 @@ export const inbox = {
     title: 'You’re all caught up',
     student: 'Reminders, new tasks and messages from your coach show up here.',
     coach: 'New messages from your students show up here.',
+    setReminder: 'Set a daily reminder',
   },
   permission: 'Turn on notifications to hear about new messages and tasks right away.',
 };

@@ -5,7 +5,7 @@ export const inbox: Translation<typeof english> = {
   title: 'Bildirimler',
   unreadLabel: '%{label}, %{count} okunmamış',
   unread: 'Okunmadı',
-  markAllRead: 'Tümünü okundu işaretle',
+  markAllRead: 'Tümünü okundu olarak işaretle',
   reminder: {
     title: 'Çalışma zamanı',
     body: 'Bir tur çalış, bugünkü hedefine yaklaş.',
@@ -18,6 +18,7 @@ export const inbox: Translation<typeof english> = {
     title: 'Yeni bildirim yok',
     student: 'Hatırlatmalar, yeni görevler ve koçunun mesajları burada görünür.',
     coach: 'Öğrencilerinizden gelen yeni mesajlar burada görünür.',
+    setReminder: 'Günlük hatırlatma kur',
   },
   permission: 'Bildirimler açıkken yeni mesaj ve görevler anında görünür.',
 };

@@ -7,8 +7,9 @@ import type { Services } from '@/services/create-services';
 import { getNotificationContent } from '@/services/inbox/notification-content';
 import { subscribeToNotificationPermission } from '@/services/notifications/notification-permission';
 import type { LocalNotification } from '@/services/notifications/notifier';
+import type { AccountState } from '@/services/storage/account-state';
 
-import { selectIsGoalMetOn, selectReminderTime } from './reminder-selectors';
+import { REMINDER_SET_AT_MS, selectIsGoalMetOn, selectReminderTime } from './reminder-selectors';
 
 function listReminders(services: Services): LocalNotification[] {
   const state = services.store.getState();
@@ -33,12 +34,19 @@ export function startReminderScheduler(services: Services): () => void {
       .catch((error: unknown) => console.warn('Scheduling the daily reminders failed', error));
   }
 
+  function handleStateChange(state: AccountState, previousState: AccountState): void {
+    const hasProfileChanged = state.tables.profiles !== previousState.tables.profiles;
+    if (hasProfileChanged || selectIsGoalMetOn(state, today.getState()) !== wasGoalMet) scheduleReminders();
+
+    const reminderTime = selectReminderTime(state);
+    if (reminderTime !== null && reminderTime !== selectReminderTime(previousState)) {
+      store.setValue(REMINDER_SET_AT_MS, adapters.clock.getNowMs());
+    }
+  }
+
   scheduleReminders();
   const unsubscribeFunctions = [
-    store.subscribe((state, previousState) => {
-      const hasProfileChanged = state.tables.profiles !== previousState.tables.profiles;
-      if (hasProfileChanged || selectIsGoalMetOn(state, today.getState()) !== wasGoalMet) scheduleReminders();
-    }),
+    store.subscribe(handleStateChange),
     today.subscribe(scheduleReminders),
     // The time zone can change while the app is in the background.
     focusManager.subscribe((isFocused) => isFocused && scheduleReminders()),

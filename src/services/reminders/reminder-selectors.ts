@@ -3,8 +3,12 @@ import type { LocalDate } from '@/lib/local-date';
 import { ZERO_TOTALS } from '@/lib/study-totals';
 import { selectAccountPhase } from '@/services/account/account-phase';
 import type { AccountState } from '@/services/storage/account-state';
+import type { LocalValue } from '@/services/storage/local-value';
 import { selectProfile } from '@/services/storage/record-selectors';
 import { selectStudyHistory } from '@/services/storage/totals-selectors';
+
+/** When this device last received a new reminder time. It scheduled no reminder before that instant. */
+export const REMINDER_SET_AT_MS: LocalValue<number> = { name: 'reminderSetAtMs', initialValue: 0 };
 
 /** Returns `HH:mm`, or null if the reminder is off or the account is not a student's. */
 export function selectReminderTime(state: AccountState): string | null {

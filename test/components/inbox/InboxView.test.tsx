@@ -1,12 +1,14 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { updateProfile } from '@/services/account/profile-actions';
 import { selectRecords } from '@/services/storage/record-selectors';
 
 import { createFakeAdapters } from '../../support/fake-adapters';
 import { pressButton } from '../../support/press-button';
 import { buildGoalDays, buildRecord } from '../../support/record-builders';
 import { renderApp } from '../../support/render-app';
-import { HOUR_MS, TEST_DATE } from '../../support/test-time';
+import { DAY_MS, HOUR_MS, TEST_DATE } from '../../support/test-time';
+import { advanceMinutes, startTestBlock } from '../../support/timer-fixtures';
 
 const TASK = buildRecord('tasks', { note: 'Tests 4 and 5', createdBy: 'coach-1', coachName: 'Murat' });
 const ASSIGNMENT = buildRecord('notifications', {
@@ -68,4 +70,35 @@ test.each([
   await renderAtReminderTime(permission, records);
 
   expect(screen.queryAllByText('Time to study').length).toBe(expectedDialogCount);
+});
+
+test.each([
+  ['is not due today', 0, 'Notifications'],
+  ['is due tomorrow', DAY_MS, 'Notifications, 1 unread'],
+])('a reminder set to a time that has passed %s', async (_name, elapsedMs, expectedLabel) => {
+  const { services, advanceTime } = await renderApp('/student/today');
+  await act(async () => updateProfile(services, { reminderTime: '08:00' }));
+
+  await advanceTime(elapsedMs);
+
+  expect(screen.getByLabelText(expectedLabel, { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+test('the foreground reminder does not cover the end-of-block sheet', async () => {
+  const services = await startTestBlock('10:00', { reminderTime: '10:20' });
+  services.adapters.notifier.state.setState({ permission: 'denied' });
+  advanceMinutes(services, 30);
+
+  await renderApp('/student/today', { services });
+
+  expect(screen.getByLabelText('Notifications, 1 unread', { includeHiddenElements: true })).toBeOnTheScreen();
+  expect(screen.queryAllByText('Time to study', { includeHiddenElements: true }).length).toBe(0);
+});
+
+test('the empty list offers to set a reminder', async () => {
+  await renderApp('/notifications');
+
+  await pressButton('Set a daily reminder');
+
+  expect(await screen.findByRole('switch')).toBeOnTheScreen();
 });
