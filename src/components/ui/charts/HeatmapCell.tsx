@@ -15,7 +15,7 @@ type Props = { level: HeatLevel; height: number; isOutlined?: boolean; children?
 export function HeatmapCell({ level, height, isOutlined, children }: Props): ReactElement {
   const { colors, gradients } = useTheme();
   const borderRadius = height * CELL_RADIUS_RATIO;
-  const [streakColor] = gradients.streak;
+  const streakColor = gradients.streak[1];
   const backgroundColor = [
     colors.surfaceInset,
     applyOpacity(streakColor, 0.18),
