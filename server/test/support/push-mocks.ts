@@ -1,4 +1,3 @@
-import { execFileSync } from 'node:child_process';
 import { generateKeyPairSync } from 'node:crypto';
 import { once } from 'node:events';
 import type { IncomingHttpHeaders } from 'node:http';
@@ -6,6 +5,7 @@ import { createSecureServer } from 'node:http2';
 import { json } from 'node:stream/consumers';
 
 import express from 'express';
+import { generate as generateCertificate } from 'selfsigned';
 
 import { createApnsTransport } from '../../src/features/push/apns-transport.js';
 import { createFcmTransport } from '../../src/features/push/fcm-transport.js';
@@ -24,20 +24,18 @@ export type PushMock = {
 };
 
 const SUCCESS_RESPONSE: MockResponse = { status: 200, body: {} };
+const IP_ADDRESS_NAME_TYPE = 7;
 const PEM_ENCODING = { type: 'pkcs8', format: 'pem' } as const;
-
-/** Returns a private key and its self-signed certificate for 127.0.0.1, as one PEM text. */
-function generateTlsIdentity(): string {
-  const options =
-    'req -x509 -newkey rsa:2048 -nodes -keyout - -days 1 -subj /CN=127.0.0.1 -addext subjectAltName=IP:127.0.0.1';
-  return execFileSync('openssl', options.split(' '), { encoding: 'utf8', stdio: 'pipe' });
-}
 
 export async function startApnsMock(): Promise<PushMock> {
   const requests: PushMock['requests'] = [];
   const failuresByToken: PushMock['failuresByToken'] = new Map();
-  const identity = generateTlsIdentity();
-  const server = createSecureServer({ key: identity, cert: identity }, (request, response) => {
+  const { private: tlsKey, cert } = await generateCertificate([{ name: 'commonName', value: '127.0.0.1' }], {
+    keyType: 'ec',
+    algorithm: 'sha256',
+    extensions: [{ name: 'subjectAltName', altNames: [{ type: IP_ADDRESS_NAME_TYPE, ip: '127.0.0.1' }] }],
+  });
+  const server = createSecureServer({ key: tlsKey, cert }, (request, response) => {
     void json(request).then((body) => {
       const token = request.url.replace('/3/device/', '');
       requests.push({ token, path: request.url, headers: request.headers, body });
@@ -50,7 +48,7 @@ export async function startApnsMock(): Promise<PushMock> {
     token: { key, keyId: 'KEY1234567', teamId: 'TEAM123456' },
     address: '127.0.0.1',
     port: await bindServer(server, 0, '127.0.0.1'),
-    ca: [identity],
+    ca: [cert],
     connectionRetryLimit: 0,
   });
   return {
