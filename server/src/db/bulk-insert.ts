@@ -3,10 +3,22 @@ import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 
 type Row = Record<string, unknown>;
 
+/** Returns the parameter for an array of `values` of `column`. */
+function toArrayParameter(column: PgColumn, values: unknown[]): unknown {
+  switch (column.getSQLType()) {
+    case 'text':
+      return values;
+    case 'jsonb':
+      return values.map((value) => (value === null ? null : JSON.stringify(value)));
+    default:
+      // Ids, dates and numbers need no escaping, so their JSON is an array literal. pg would escape each one.
+      return `{${JSON.stringify(values).slice(1, -1)}}`;
+  }
+}
+
 function buildColumnArray(column: PgColumn, key: string, rows: Row[]): SQL {
-  const isJson = column.dataType === 'json';
-  const values = rows.map((row) => (isJson && row[key] !== null ? JSON.stringify(row[key]) : row[key]));
-  return sql`${sql.param(values)}::${sql.raw(column.getSQLType())}[]`;
+  const values = rows.map((row) => row[key]);
+  return sql`${sql.param(toArrayParameter(column, values))}::${sql.raw(column.getSQLType())}[]`;
 }
 
 /**
@@ -15,9 +27,9 @@ function buildColumnArray(column: PgColumn, key: string, rows: Row[]): SQL {
  */
 export function buildBulkInsert(table: PgTable, rows: Row[]): SQL {
   const columns = Object.entries(getTableColumns(table));
-  const names = columns.map(([, column]) => sql.identifier(column.name));
+  const names = columns.map(([, column]) => `"${column.name}"`).join(', ');
   const arrays = columns.map(([key, column]) => buildColumnArray(column, key, rows));
-  return sql`insert into ${table} ${names} select * from unnest${arrays}`;
+  return sql`insert into ${table} (${sql.raw(names)}) select * from unnest${arrays}`;
 }
 
 /** Like `buildBulkInsert`, but a row replaces the stored one that has the same `keyColumns`. */

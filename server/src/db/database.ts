@@ -24,6 +24,9 @@ export function connectDatabase(databaseUrl: string, logger: Logger): Database {
     // Releases the account lock of an instance that disappeared in the middle of a write.
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     keepAlive: true,
+    // Lets a transaction send independent queries together with `Promise.all`. A branch may write only in its first
+    // query: after another branch fails, its later queries can run after the rollback.
+    pipeline: true,
   });
   // An 'error' event without a listener ends the process, and the pool listens only to its idle clients.
   pool.on('connect', (client) => {

@@ -4,7 +4,7 @@ import { ApiError } from '../../http/errors.js';
 import { incrementSyncVersions, lockAccount, updateAccount } from '../account/store.js';
 import { refreshOpenTasks } from '../coach/open-task-cache.js';
 import { updateCatalogTotals } from '../stats/catalog-cache.js';
-import { updateDailyStats } from '../stats/daily-cache.js';
+import { computeChangedDays, saveCachedDays } from '../stats/daily-cache.js';
 import type { Activity, ActivityChanges } from '../stats/totals.js';
 import { addChanges } from './changes.js';
 import { collections } from './collections.js';
@@ -92,9 +92,12 @@ async function writeRecords(
   }
 
   if (result.version > result.previousVersion) {
-    await updateAccount(transaction, ownerId, { syncVersion: result.version });
-    await updateDailyStats(transaction, ownerId, activityChanges, changedGoalDates);
-    await updateCatalogTotals(transaction, ownerId, activityChanges);
+    const [changedDays] = await Promise.all([
+      computeChangedDays(transaction, ownerId, activityChanges, changedGoalDates),
+      updateCatalogTotals(transaction, ownerId, activityChanges),
+      updateAccount(transaction, ownerId, { syncVersion: result.version }),
+    ]);
+    await saveCachedDays(transaction, changedDays);
   }
   return result;
 }

@@ -53,18 +53,14 @@ async function findOrphanIds<Name extends CollectionName>(
   ownerId: string,
   records: RecordOf<Name>[],
 ): Promise<Set<string>> {
-  const orphanIds = new Set<string>();
-  for (const { collection, getId } of collections[name].parents ?? []) {
-    const parentIds = records.map(getId).filter((parentId) => parentId !== null);
-    const missingIds = await findMissingIds(transaction, collection, ownerId, parentIds);
-    for (const record of records) {
-      const parentId = getId(record);
-      if (parentId !== null && missingIds.has(parentId)) {
-        orphanIds.add(record.id);
-      }
-    }
-  }
-  return orphanIds;
+  const orphansByParent = await Promise.all(
+    (collections[name].parents ?? []).map(async ({ collection, getId }) => {
+      const parentIds = records.map(getId).filter((parentId) => parentId !== null);
+      const missingIds: Set<string | null> = await findMissingIds(transaction, collection, ownerId, parentIds);
+      return records.filter((record) => missingIds.has(getId(record)));
+    }),
+  );
+  return new Set(orphansByParent.flatMap((orphans) => orphans.map((orphan) => orphan.id)));
 }
 
 /** Decides the outcome of each of `inputs` without writing. The owner's account must be locked. */
@@ -77,9 +73,11 @@ export async function planWrite<Name extends CollectionName>(
 ): Promise<WritePlan<RecordOf<Name>>> {
   const { records, rejected } = parseRecords(name, inputs);
   const ids = records.map((record) => record.id);
-  const storedRecords = await selectRecordsById(transaction, name, ownerId, ids);
+  const [storedRecords, orphanIds] = await Promise.all([
+    selectRecordsById(transaction, name, ownerId, ids),
+    findOrphanIds(transaction, name, ownerId, records),
+  ]);
   const storedById = new Map(storedRecords.map((record) => [record.id, record]));
-  const orphanIds = await findOrphanIds(transaction, name, ownerId, records);
 
   const plan: WritePlan<RecordOf<Name>> = { accepted: [], replaced: [], corrections: [], rejected };
   for (const record of records) {

@@ -30,18 +30,18 @@ async function selectCachedDays(
 }
 
 /**
- * Applies `activityChanges` to the cached days, and recomputes the streaks from the earliest changed day or goal on,
- * so a write for today costs the same with any amount of history. The owner's account must be locked.
+ * Returns the new state of each day whose totals or streak a write changes. It reads from the earliest changed day or
+ * goal on, so a write for today costs the same with any amount of history. The owner's account must be locked.
  */
-export async function updateDailyStats(
+export async function computeChangedDays(
   transaction: Transaction,
   ownerId: string,
   activityChanges: ActivityChanges,
   changedGoalDates: string[],
-): Promise<void> {
+): Promise<CachedDay[]> {
   const changesByDate = sumChanges(activityChanges, 'date');
   if (changesByDate.size === 0 && changedGoalDates.length === 0) {
-    return;
+    return [];
   }
   const goals = await listGoalRevisions(transaction, ownerId);
   const startDate = findStartDate([...changesByDate.keys()], changedGoalDates, goals);
@@ -61,5 +61,11 @@ export async function updateDailyStats(
     }
     previousDay = day;
   }
-  await transaction.execute(buildBulkUpsert(dailyStats, [dailyStats.ownerId, dailyStats.date], changedDays));
+  return changedDays;
+}
+
+export async function saveCachedDays(transaction: Transaction, days: CachedDay[]): Promise<void> {
+  if (days.length > 0) {
+    await transaction.execute(buildBulkUpsert(dailyStats, [dailyStats.ownerId, dailyStats.date], days));
+  }
 }
