@@ -24,6 +24,8 @@ export function connectDatabase(databaseUrl: string, logger: Logger): Database {
     // Releases the account lock of an instance that disappeared in the middle of a write.
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     keepAlive: true,
+    // The cost for SSDs. With the default, each foreign key check scans the whole parent table while that is small.
+    options: '-c random_page_cost=1.1',
     // Lets a transaction send independent queries together with `Promise.all`. A branch may write only in its first
     // query: after another branch fails, its later queries can run after the rollback.
     pipeline: true,
