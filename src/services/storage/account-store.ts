@@ -12,7 +12,7 @@ import {
 import { PARTITION_CAPACITIES } from './collections';
 import type { KeyValueStorage } from './key-value-storage';
 import { readLocalValue, type LocalValue } from './local-value';
-import { omitRow, upsertRows, type Row, type Table } from './table';
+import { omitRow, replacePartitions, upsertRows, type Row, type Table } from './table';
 import type { WriteQueue } from './write-queue';
 
 /** The signed-in account's data. A write changes memory at once and reaches storage in call order. */
@@ -72,7 +72,7 @@ export class AccountStore {
       this.writeQueue.enqueue(getStorageKey(this.getAccountId(), collection, partitionKey), partition);
     }
     this.state.setState(({ tables }) => ({
-      tables: { ...tables, [collection]: { ...tables[collection], ...partitions } },
+      tables: { ...tables, [collection]: replacePartitions(tables[collection], partitions) },
     }));
   }
 }

@@ -19,16 +19,43 @@ export type Partition<Item = AnyRecord> = Readonly<Record<string, Row<Item>>>;
 /** A collection's partitions by key: the creation month and an overflow index, as in `2027-01.0`. */
 export type Table<Item = AnyRecord> = Readonly<Record<string, Partition<Item>>>;
 
+/** Partition keys by record id. A table's versions share one index, so it can hold ids that a version lacks. */
+type KeyIndex = Map<string, string>;
+
+const keyIndexes = new WeakMap<Table<unknown>, KeyIndex>();
+
+function indexPartitions(keyIndex: KeyIndex, partitions: Table<unknown>): KeyIndex {
+  for (const [key, partition] of Object.entries(partitions)) {
+    for (const id of Object.keys(partition)) keyIndex.set(id, key);
+  }
+  return keyIndex;
+}
+
+function getKeyIndex(table: Table<unknown>): KeyIndex {
+  const keyIndex = keyIndexes.get(table) ?? indexPartitions(new Map(), table);
+  keyIndexes.set(table, keyIndex);
+  return keyIndex;
+}
+
+function findPartitionKey(table: Table<unknown>, id: string): string | undefined {
+  const key = getKeyIndex(table).get(id);
+  return key !== undefined && table[key]?.[id] ? key : undefined;
+}
+
 export function findRow<Item>(table: Table<Item>, id: string): Row<Item> | undefined {
-  return Object.values(table).findLast((partition) => Object.hasOwn(partition, id))?.[id];
+  const key = findPartitionKey(table, id);
+  return key === undefined ? undefined : table[key]?.[id];
+}
+
+/** Returns the next version of `table`, in which `partitions` are added or replaced. */
+export function replacePartitions(table: Table, partitions: Table): Table {
+  const nextTable = { ...table, ...partitions };
+  keyIndexes.set(nextTable, indexPartitions(getKeyIndex(table), partitions));
+  return nextTable;
 }
 
 export function listRows<Item>(table: Table<Item>): Row<Item>[] {
   return Object.values(table).flatMap((partition) => Object.values(partition));
-}
-
-function findPartitionKey(table: Table, id: string): string | undefined {
-  return Object.keys(table).findLast((key) => Object.hasOwn(table[key] ?? {}, id));
 }
 
 function selectFreeKey(getPartition: (key: string) => Partition | undefined, month: string, capacity: number): string {
@@ -45,8 +72,8 @@ export function upsertRows(table: Table, rows: readonly Row[], capacity: number)
   for (const row of rows) {
     const { id, createdAt } = row.record;
     const key =
-      findPartitionKey(changedPartitions, id) ??
       findPartitionKey(table, id) ??
+      Object.keys(changedPartitions).find((changedKey) => changedPartitions[changedKey]?.[id]) ??
       selectFreeKey(getPartition, createdAt.slice(0, 7), capacity);
     const partition = (changedPartitions[key] ??= { ...table[key] });
     partition[id] = row;
