@@ -36,7 +36,8 @@ export function GoalCelebration(): ReactElement | null {
   if (!isVisible || !isGoalMet) return null;
   return (
     <Portal>
-      <Animated.View exiting={FadeOut.duration(DURATIONS_MS.fast)} style={styles.overlay}>
+      {/* The portal host renders an array, so without a key this would replay when a sheet below it closes. */}
+      <Animated.View key="celebration" exiting={FadeOut.duration(DURATIONS_MS.fast)} style={styles.overlay}>
         <Animated.View entering={ZoomIn.duration(DURATIONS_MS.fast)} style={styles.card}>
           <GradientFill colors={gradients.hero} borderRadius={RADII.sheet} />
           <SeedBurst />

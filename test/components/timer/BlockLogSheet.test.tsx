@@ -29,7 +29,7 @@ test('Undo removes the added minutes', async () => {
   const { services } = await renderSheet(32);
   await pressButton('Add 7 min');
 
-  fireEvent.press(screen.getByText('Undo', { includeHiddenElements: true }));
+  await pressButton('Undo');
 
   expect(getStoredSessions(services)).toMatchObject([{ workSeconds: 1500, endedAt: getIsoTimestamp('10:25') }]);
 });
