@@ -178,3 +178,20 @@ test("another coach's task cannot be edited, withdrawn or replaced", async () =>
 
   expect(responses.map(({ status }) => status)).toEqual([403, 403, 403]);
 });
+
+test("a bulk withdrawal removes the coach's task, and skips the student's own and an unlinked student's", async () => {
+  const { coach, student } = await signInLinkedPair(api);
+  const formerStudent = await signInStudent(api);
+  const linkId = await linkUsers(coach, formerStudent);
+  const assignment = buildAssignment([student, formerStudent]);
+  const ownTask = buildRecord('tasks');
+  await student.sync({ tasks: [ownTask] });
+  await coach.http.post('/coach/tasks').send(assignment);
+  await formerStudent.http.delete(`/links/${linkId}`);
+  const recipients = [...assignment.recipients, { studentId: student.accountId, taskId: ownTask.id }];
+
+  await coach.http.post('/coach/task-withdrawals').send({ recipients }).expect(204);
+
+  expect(await pullLiveRecords(student, 'tasks')).toMatchObject([{ id: ownTask.id }]);
+  expect(await pullLiveRecords(formerStudent, 'tasks')).toHaveLength(1);
+});

@@ -9,8 +9,9 @@ import {
   taskPageQuerySchema,
   taskPageSchema,
   taskParamsSchema,
+  taskWithdrawalSchema,
 } from './task-schemas.js';
-import { assignTasks, editAssignedTask, withdrawAssignedTask } from './task-writes.js';
+import { assignTasks, editAssignedTask, withdrawAssignedTask, withdrawAssignedTasks } from './task-writes.js';
 
 export const coachTaskRoutes = [
   defineRoute(
@@ -73,5 +74,16 @@ export const coachTaskRoutes = [
       errors: ['forbidden', 'not_found'],
     },
     (context, { accountId, params }) => withdrawAssignedTask(context, accountId, params),
+  ),
+  defineRoute(
+    {
+      method: 'post',
+      path: '/coach/task-withdrawals',
+      operationId: 'withdrawAssignedTasks',
+      summary: 'Withdraw several tasks that the coach assigned, in one transaction',
+      body: taskWithdrawalSchema,
+      errors: ['not_found'],
+    },
+    (context, { accountId, body }) => withdrawAssignedTasks(context, accountId, body.recipients),
   ),
 ];

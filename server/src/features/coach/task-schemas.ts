@@ -26,8 +26,17 @@ export const taskFieldsSchema = z
     description: "`subject` and `topic` are matched to each student's by id, else by name, else left out.",
   });
 
+const recipientListSchema = createListSchema(taskParamsSchema, 1, MAX_STUDENTS_PER_COACH);
+
+export const taskWithdrawalSchema = z
+  .object({ recipients: recipientListSchema })
+  .meta({
+    id: 'TaskWithdrawal',
+    description: "Skips unlinked students, and tasks that are withdrawn or not the coach's own.",
+  });
+
 export const taskAssignmentSchema = z
-  .object({ ...taskFieldsSchema.shape, recipients: createListSchema(taskParamsSchema, 1, MAX_STUDENTS_PER_COACH) })
+  .object({ ...taskFieldsSchema.shape, recipients: recipientListSchema })
   .refine(({ recipients }) => new Set(recipients.map(({ studentId }) => studentId)).size === recipients.length, {
     path: ['recipients'],
     error: 'Each studentId must appear once',

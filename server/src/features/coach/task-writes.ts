@@ -9,7 +9,7 @@ import { getRecord } from '../records/service.js';
 import { matchKeys, selectRecordsById } from '../records/store.js';
 import { createServerRecords, writeServerRecords } from '../records/write-path.js';
 import { createCatalogMatcher } from './catalog-match.js';
-import { lockLinkedStudents } from './linked-students.js';
+import { listLinkedStudents, lockLinkedStudents } from './linked-students.js';
 import { selectCoachTasks } from './task-queries.js';
 import type { CoachTask, CoachTaskFields, TaskAssignment, TaskParams } from './task-schemas.js';
 
@@ -125,6 +125,12 @@ export function editAssignedTask(
   });
 }
 
+async function withdrawTask(transaction: Transaction, studentId: string, task: Task, now: Date): Promise<void> {
+  const deletedAt = now.toISOString();
+  await writeServerRecords(transaction, studentId, { tasks: [{ ...task, updatedAt: deletedAt, deletedAt }] });
+  await eraseNotifications(transaction, studentId, matchParameter('taskId', [task.id]), now);
+}
+
 export function withdrawAssignedTask(
   { database, clock }: AppContext,
   coachId: string,
@@ -132,9 +138,29 @@ export function withdrawAssignedTask(
 ): Promise<void> {
   return runTransaction(database, async (transaction) => {
     const now = clock.now();
-    const task = await lockOwnTask(transaction, coachId, params, now);
-    const deletedAt = now.toISOString();
-    await writeServerRecords(transaction, params.studentId, { tasks: [{ ...task, updatedAt: deletedAt, deletedAt }] });
-    await eraseNotifications(transaction, params.studentId, matchParameter('taskId', [task.id]), now);
+    await withdrawTask(transaction, params.studentId, await lockOwnTask(transaction, coachId, params, now), now);
+  });
+}
+
+/** Withdraws the coach's own tasks from those of `recipients` who are linked. Throws `not_found` if none is. */
+export function withdrawAssignedTasks(
+  { database, clock }: AppContext,
+  coachId: string,
+  recipients: TaskParams[],
+): Promise<void> {
+  return runTransaction(database, async (transaction) => {
+    const now = clock.now();
+    const studentIds = recipients.map((recipient) => recipient.studentId);
+    const linkedIds = (await listLinkedStudents(transaction, coachId, now, studentIds)).map((student) => student.id);
+    if (linkedIds.length === 0) {
+      throw new ApiError('not_found', 'No student in recipients has an active link');
+    }
+    await lockLinkedStudents(transaction, coachId, linkedIds, now);
+    for (const { studentId, taskId } of recipients.filter((recipient) => linkedIds.includes(recipient.studentId))) {
+      const [task] = await selectRecordsById(transaction, 'tasks', studentId, [taskId]);
+      if (task?.createdBy === coachId && task.deletedAt === null) {
+        await withdrawTask(transaction, studentId, task, now);
+      }
+    }
   });
 }
