@@ -13,7 +13,7 @@ export type StudyActivity = StudyTotals & { date: LocalDate; subjectId: string |
 export const ZERO_TOTALS: StudyTotals = { ...ZERO_COUNTS, workSeconds: 0, sessionCount: 0 };
 
 /** Returns `left + factor × right`; a `factor` of −1 subtracts. */
-export function addTotals(left: StudyTotals, right: StudyTotals, factor: 1 | -1 = 1): StudyTotals {
+function addTotals(left: StudyTotals, right: StudyTotals, factor: 1 | -1 = 1): StudyTotals {
   return {
     solved: left.solved + factor * right.solved,
     correct: left.correct + factor * right.correct,

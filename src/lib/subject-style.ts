@@ -1,6 +1,6 @@
 import { foldText } from './text-search';
 
-export const SUBJECT_COLOR_COUNT = 12;
+const SUBJECT_COLOR_COUNT = 12;
 
 /** Ionicons names. */
 export const SUBJECT_ICON_NAMES = [
