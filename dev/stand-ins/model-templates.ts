@@ -13,15 +13,15 @@ function splitStatements(notes: string): string[] {
     .flatMap((line) => (DEFINITION.test(line) ? [line] : line.split(/(?<=[.!?])\s+/)));
 }
 
-/** Returns the cards that `statement` can give, the best first: its definition, then a gap for each long word. */
+/** Returns the cards that `statement` can give, the best first: its definition, then a cloze deletion for each long word. */
 function listCardVariants(statement: string, language: Language): CardText[] {
-  const gapCards = [...new Set(statement.match(KEYWORD))]
+  const clozeCards = [...new Set(statement.match(KEYWORD))]
     .sort((left, right) => right.length - left.length)
     .map((word) => ({ front: statement.replace(word, '_____'), back: word }));
   const [, term, definition] = DEFINITION.exec(statement) ?? [];
-  if (!term || !definition) return gapCards;
+  if (!term || !definition) return clozeCards;
   const question = { en: `What does “${term}” mean?`, tr: `${term} nedir?` }[language];
-  return [{ front: term.endsWith('?') ? term : question, back: definition }, ...gapCards];
+  return [{ front: term.endsWith('?') ? term : question, back: definition }, ...clozeCards];
 }
 
 export function extractCards(notes: string, language: Language): CardText[] {

@@ -70,6 +70,10 @@ test('a quiz', async ({ t, variant, createAccount, openDevice, captureScreen }) 
   await firstOption.click();
   await captureScreen('quiz-feedback');
 
+  await clickButton(page, t('common.close'));
+  await captureScreen('quiz-leave');
+  await clickButton(page, t('ai.quiz.discard.cancel'));
+
   async function answerNextQuestion() {
     await clickButton(page, t('ai.quiz.next'));
     await firstOption.click();

@@ -6,6 +6,7 @@ import { FieldError } from '@/components/ui/FieldError';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useAiNote } from '@/hooks/ai/useAiNote';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { createStylesHook } from '@/hooks/useStyles';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
@@ -20,13 +21,14 @@ export function AiNoteContent({ kind, periodKey }: Props): ReactElement {
   const { t } = useTranslator();
   const { colors } = useTheme();
   const styles = useStyles();
-  const { note, hasStudy, isOutdated, generation } = useAiNote(kind, periodKey);
+  const { note, hasActivity, isOutdated, generation } = useAiNote(kind, periodKey);
+  useAnnouncement(generation.isRunning ? t(`ai.${kind}.generating`) : undefined);
 
   if (generation.isRunning) {
     return (
       <Row style={styles.panel}>
         <ActivityIndicator aria-hidden color={colors.primary} />
-        <Text color="textSubdued" aria-live="polite" style={styles.status}>
+        <Text color="textSubdued" style={styles.status}>
           {t(`ai.${kind}.generating`)}
         </Text>
         <Button label={t('common.cancel')} variant="link" isCompact onPress={generation.cancelGeneration} />
@@ -41,7 +43,7 @@ export function AiNoteContent({ kind, periodKey }: Props): ReactElement {
           <Text selectable>{note.text}</Text>
         </View>
       ) : (
-        <Text color="textSubdued">{t(hasStudy ? `ai.${kind}.invitation` : `ai.${kind}.noStudy`)}</Text>
+        <Text color="textSubdued">{t(hasActivity ? `ai.${kind}.invitation` : `ai.${kind}.noStudy`)}</Text>
       )}
       {isOutdated && (
         <Text variant="caption" color="textSubdued">
@@ -49,7 +51,7 @@ export function AiNoteContent({ kind, periodKey }: Props): ReactElement {
         </Text>
       )}
       {generation.hasFailed && <FieldError message={t('ai.failed')} />}
-      {hasStudy && (!note || isOutdated) && (
+      {hasActivity && (!note || isOutdated) && (
         <Button
           label={t(isOutdated ? 'ai.weekly.update' : `ai.${kind}.generate`)}
           icon="sparkles"

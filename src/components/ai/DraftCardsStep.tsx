@@ -8,7 +8,6 @@ import { DetailHeader } from '@/components/ui/DetailHeader';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { ScreenScroll } from '@/components/ui/ScreenScroll';
 import { useDraftCards, type DraftCard } from '@/hooks/ai/useDraftCards';
-import { useDiscardDialog } from '@/hooks/useDiscardDialog';
 import { useTranslator } from '@/hooks/useTranslator';
 import type { CardText } from '@/lib/decks/card-schedule';
 import type { Deck, StudyTarget } from '@/lib/records';
@@ -22,13 +21,13 @@ type Props = {
   initialDeck: Deck | undefined;
   target: StudyTarget | null;
   onSave: (deckId: string, cards: readonly DraftCard[]) => void;
-  onDiscard: () => void;
+  /** Receives the number of cards that a return to the notes would discard. */
+  onReturn: (draftCount: number) => void;
 };
 
 /** Lets the student edit and remove generated cards before any is stored. */
-export function DraftCardsStep({ result, initialDeck, target, onSave, onDiscard }: Props): ReactElement {
+export function DraftCardsStep({ result, initialDeck, target, onSave, onReturn }: Props): ReactElement {
   const { t } = useTranslator();
-  const confirmDiscard = useDiscardDialog();
   const { drafts, editDraft, removeDraft } = useDraftCards(result.items);
   const [editedDraft, setEditedDraft] = useState<DraftCard | null>(null);
   const [isSaveSheetOpen, setIsSaveSheetOpen] = useState(false);
@@ -58,7 +57,7 @@ export function DraftCardsStep({ result, initialDeck, target, onSave, onDiscard 
           icon="arrow-undo"
           variant="plain"
           isCompact
-          onPress={() => (count > 0 ? confirmDiscard(onDiscard) : onDiscard())}
+          onPress={() => onReturn(count)}
         />
       </ScreenScroll>
       <ScreenFooter>

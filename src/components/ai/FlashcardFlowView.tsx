@@ -16,12 +16,18 @@ type Props = { deck: Deck | undefined };
 
 export function FlashcardFlowView({ deck }: Props): ReactElement {
   const { t } = useTranslator();
-  const { control, target, hasNotes, generation, result, submitNotes, returnToNotes, saveCards } =
+  const { control, target, hasNotes, generation, result, submitNotes, returnToNotes, confirmReturnToNotes, saveCards } =
     useFlashcardFlow(deck);
 
   if (result) {
     return (
-      <DraftCardsStep result={result} initialDeck={deck} target={target} onSave={saveCards} onDiscard={returnToNotes} />
+      <DraftCardsStep
+        result={result}
+        initialDeck={deck}
+        target={target}
+        onSave={saveCards}
+        onReturn={(draftCount) => (draftCount > 0 ? confirmReturnToNotes() : returnToNotes())}
+      />
     );
   }
 

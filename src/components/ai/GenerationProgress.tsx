@@ -2,10 +2,12 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 
+import { KeepAwake } from '@/components/timer/KeepAwake';
 import { Card } from '@/components/ui/Card';
 import { ProgressRing } from '@/components/ui/charts/ProgressRing';
 import { Mascot } from '@/components/ui/Mascot';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslator } from '@/hooks/useTranslator';
 import { SPACE } from '@/theme/metrics';
@@ -23,12 +25,15 @@ export function GenerationProgress({ title, progress }: Props): ReactElement {
   const scale = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
+  useAnnouncement(title);
   useEffect(() => {
     scale.set(withRepeat(withTiming(1.08, { duration: PULSE_DURATION_MS }), -1, true));
   }, [scale]);
 
   return (
     <Card style={styles.card}>
+      {/* Auto-lock would suspend the app, and the model call would time out. */}
+      <KeepAwake />
       <ProgressRing
         progress={Math.max(progress, MIN_SHOWN_PROGRESS)}
         size={196}
@@ -40,7 +45,7 @@ export function GenerationProgress({ title, progress }: Props): ReactElement {
           <Mascot pose="focus" size={120} />
         </Animated.View>
       </ProgressRing>
-      <Text variant="heading" role="heading" aria-live="polite" isCentered>
+      <Text variant="heading" role="heading" isCentered>
         {title}
       </Text>
       <Text color="textSubdued" isCentered>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
@@ -14,17 +14,20 @@ const CAUSES = [
   { cause: 'disabled', icon: 'toggle', color: 'streak' },
 ] as const;
 
-/** Lists every cause, because the library reports only that the model is unavailable. */
+/** Lists every cause that the platform allows, because the library does not report which one applies. */
 export function ModelUnavailableCard(): ReactElement {
   const { t } = useTranslator();
+  const isAndroid = Platform.OS === 'android';
+  const causes = CAUSES.filter(({ cause }) => !isAndroid || cause === 'unsupported');
   return (
     <Card style={styles.card}>
       <Text variant="section" role="heading">
         {t('ai.unavailable.title')}
       </Text>
       <Text color="textSubdued">{t('ai.unavailable.message')}</Text>
+      {!isAndroid && <Text color="textSubdued">{t('ai.unavailable.possibleCauses')}</Text>}
       <View>
-        {CAUSES.map(({ cause, icon, color }) => (
+        {causes.map(({ cause, icon, color }) => (
           <ListRow
             key={cause}
             title={t(`ai.unavailable.${cause}.title`)}

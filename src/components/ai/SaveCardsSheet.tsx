@@ -20,7 +20,7 @@ import { PrivacyNote } from './PrivacyNote';
 type Props = {
   /** Preselected as the destination. */
   initialDeck: Deck | undefined;
-  /** Suggests the name and the topic of a new deck. */
+  /** Sets the default name and topic of a new deck. Without `initialDeck`, a deck of its topic is preselected. */
   target: StudyTarget | null;
   onSelect: (deckId: string) => void;
   onClose: () => void;
@@ -30,15 +30,16 @@ type Props = {
 export function SaveCardsSheet({ initialDeck, target, onSelect, onClose }: Props): ReactElement {
   const { records } = useServices();
   const { t } = useTranslator();
-  const hasDecks = useAccountState((state) => selectDecks(state).length > 0);
+  const decks = useAccountState(selectDecks);
   const { subject, topic } = useTargetDetails(target);
   const { control, formState, handleSubmit } = useDeckForm({
     title: topic?.name ?? subject?.name ?? '',
     target: topic ? target : null,
   });
-  const [destination, setDestination] = useState(initialDeck ? 'existing' : 'new');
+  const defaultDeck = initialDeck ?? decks.find(({ topicId }) => topicId === topic?.id);
+  const [destination, setDestination] = useState(defaultDeck ? 'existing' : 'new');
   const [newDeckId] = useState(() => createUuid());
-  const [existingDeckId, setExistingDeckId] = useState(initialDeck?.id ?? null);
+  const [existingDeckId, setExistingDeckId] = useState(defaultDeck?.id ?? null);
   const existingDeck = useDeck(existingDeckId);
 
   function selectDeck(deckId: string): void {
@@ -53,7 +54,7 @@ export function SaveCardsSheet({ initialDeck, target, onSelect, onClose }: Props
 
   return (
     <Sheet title={t('ai.cards.saveTitle')} hasUnsavedChanges={formState.isDirty} onClose={onClose}>
-      {hasDecks && (
+      {decks.length > 0 && (
         <SegmentedControl
           label={t('ai.cards.saveTitle')}
           options={[

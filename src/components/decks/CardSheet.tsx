@@ -15,7 +15,7 @@ type Props = { card?: CardText; onSave: (text: CardText) => void; onDelete?: () 
 /** Edits the text of `card`, or writes any number of new cards. */
 export function CardSheet({ card, onSave, onDelete, onClose }: Props): ReactElement {
   const { t } = useTranslator();
-  const { control, formState, handleSubmit, reset } = useForm({
+  const { control, formState, handleSubmit, reset, setFocus } = useForm({
     resolver: zodResolver(createCardSchema(t)),
     defaultValues: { front: card?.front ?? '', back: card?.back ?? '' },
   });
@@ -27,6 +27,8 @@ export function CardSheet({ card, onSave, onDelete, onClose }: Props): ReactElem
 
   function saveAndReset(text: CardText): void {
     onSave(text);
+    // `reset` unregisters the input refs that `setFocus` needs.
+    setFocus('front');
     reset();
   }
 

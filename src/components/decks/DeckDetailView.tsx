@@ -12,7 +12,7 @@ import { useServices } from '@/hooks/useServices';
 import { useTranslator } from '@/hooks/useTranslator';
 import type { CardText } from '@/lib/decks/card-schedule';
 import type { Deck, Flashcard } from '@/lib/records';
-import { addCards } from '@/services/decks/deck-actions';
+import { addCard, editCard } from '@/services/decks/deck-actions';
 import { selectDeckCards } from '@/services/decks/deck-selectors';
 
 import { CardRow } from './CardRow';
@@ -32,14 +32,14 @@ export function DeckDetailView({ deck }: Props): ReactElement {
   const [newCardId, setNewCardId] = useState<string | null>(null);
   const addAction = { label: t('decks.card.add'), icon: 'add', onPress: () => setNewCardId(createUuid()) } as const;
 
-  function addCard(id: string, text: CardText): void {
-    addCards(services, deck.id, [{ ...text, id }]);
+  function saveNewCard(id: string, text: CardText): void {
+    addCard(services, deck.id, { ...text, id });
     setNewCardId(createUuid());
     showToast({ message: t('common.saved') });
   }
 
-  function updateCard(id: string, text: CardText): void {
-    services.records.updateRecord('cards', id, text);
+  function saveEditedCard(id: string, text: CardText): void {
+    editCard(services, id, text);
     showToast({ message: t('common.saved') });
   }
 
@@ -66,12 +66,12 @@ export function DeckDetailView({ deck }: Props): ReactElement {
         )}
       </CardListView>
       {newCardId !== null && (
-        <CardSheet onSave={(text) => addCard(newCardId, text)} onClose={() => setNewCardId(null)} />
+        <CardSheet onSave={(text) => saveNewCard(newCardId, text)} onClose={() => setNewCardId(null)} />
       )}
       {editedCard && (
         <CardSheet
           card={editedCard}
-          onSave={(text) => updateCard(editedCard.id, text)}
+          onSave={(text) => saveEditedCard(editedCard.id, text)}
           onDelete={() => deleteCard(editedCard.id)}
           onClose={() => setEditedCard(null)}
         />

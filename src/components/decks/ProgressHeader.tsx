@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LinearProgress } from '@/components/ui/charts/LinearProgress';
@@ -9,10 +9,10 @@ import { useGoBack } from '@/hooks/useGoBack';
 import { useTranslator } from '@/hooks/useTranslator';
 import { SPACE } from '@/theme/metrics';
 
-type Props = { position: number; total: number };
+type Props = { position: number; total: number; action?: ReactNode };
 
 /** The header of a review or a quiz. `position` counts from 1. */
-export function ProgressHeader({ position, total }: Props): ReactElement {
+export function ProgressHeader({ position, total, action }: Props): ReactElement {
   const { t, formatNumber } = useTranslator();
   const goBack = useGoBack();
   return (
@@ -29,6 +29,7 @@ export function ProgressHeader({ position, total }: Props): ReactElement {
       >
         {formatNumber(position)} / {formatNumber(total)}
       </Text>
+      {action}
     </HeaderBar>
   );
 }

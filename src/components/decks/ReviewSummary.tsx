@@ -22,9 +22,9 @@ import { getAccuracy } from '@/lib/question-counts';
 import { selectEarliestDueAt } from '@/services/decks/deck-selectors';
 import { SPACE } from '@/theme/metrics';
 
-type Props = { deckId: string | null; session: ReviewSession };
+type Props = { deckId: string | null; session: ReviewSession; onUndo: (() => void) | undefined };
 
-export function ReviewSummary({ deckId, session: { completedCount, recalledCount } }: Props): ReactElement {
+export function ReviewSummary({ deckId, session: { completedCount, recalledCount }, onUndo }: Props): ReactElement {
   const { t, formatNumber, formatPercent, formatDay } = useTranslator();
   const goBack = useGoBack();
   const today = useToday();
@@ -63,6 +63,9 @@ export function ReviewSummary({ deckId, session: { completedCount, recalledCount
               trailing={<Text variant="value">{formatDay(toLocalDate(Date.parse(nextDueAt)), today)}</Text>}
             />
           </ListCard>
+        )}
+        {onUndo && (
+          <Button label={t('decks.review.undo')} icon="arrow-undo" variant="plain" isCompact onPress={onUndo} />
         )}
       </ScreenScroll>
       <ScreenFooter>

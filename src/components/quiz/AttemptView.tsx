@@ -20,12 +20,13 @@ type Props = { attempt: QuizAttempt | undefined };
 export function AttemptView({ attempt }: Props): ReactElement {
   const { t } = useTranslator();
   const [areCorrectItemsShown, setAreCorrectItemsShown] = useState(false);
-  if (attempt?.deletedAt !== null)
+  if (attempt?.deletedAt !== null) {
     return (
       <ScreenScroll>
         <NoAttemptMessage />
       </ScreenScroll>
     );
+  }
 
   const correctItems = attempt.items.filter(isAnsweredCorrectly);
   const mistakes = attempt.items.filter((item) => !isAnsweredCorrectly(item));

@@ -12,8 +12,9 @@ type Props = { deck: Deck | undefined };
 export function QuizFlowView({ deck }: Props): ReactElement {
   const { control, hasNotes, generation, quiz, attempt, submitSource, saveAnswers, returnToSource } = useQuizFlow(deck);
 
-  if (quiz)
+  if (quiz) {
     return <QuizRun questions={quiz.questions} attempt={attempt} onComplete={saveAnswers} onRestart={returnToSource} />;
+  }
   return (
     <GenerationForm tool="quiz" generation={generation} hasNotes={hasNotes} onSubmit={submitSource}>
       <QuizSourceFields control={control} />

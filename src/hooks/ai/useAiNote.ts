@@ -1,3 +1,5 @@
+import { AccessibilityInfo } from 'react-native';
+
 import { useAccountState } from '@/hooks/useAccountState';
 import { useServices } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
@@ -13,7 +15,12 @@ import { selectStoredCatalog } from '@/services/subjects/catalog-selectors';
 
 import { useGeneration, type Generation } from './useGeneration';
 
-type AiNoteState = { note: AiNote | undefined; hasStudy: boolean; isOutdated: boolean; generation: Generation<void> };
+type AiNoteState = {
+  note: AiNote | undefined;
+  hasActivity: boolean;
+  isOutdated: boolean;
+  generation: Generation<void>;
+};
 
 /** `periodKey` is the day of a tip, which covers the 7 days up to it, or the Monday of a summary's week. */
 export function useAiNote(kind: AiNoteKind, periodKey: LocalDate): AiNoteState {
@@ -29,16 +36,19 @@ export function useAiNote(kind: AiNoteKind, periodKey: LocalDate): AiNoteState {
   );
   const totals = sumTotals(activities);
 
-  const generation = useGeneration((_input: void, options) => {
-    const state = services.store.getState();
-    const source = { ...selectStoredCatalog(state), history: selectStudyHistory(state), today };
-    return generateAiNote(services, key, getStudyFacts(source, activities, startDate), options);
-  });
+  const generation = useGeneration(
+    (_input: void, options) => {
+      const state = services.store.getState();
+      const source = { ...selectStoredCatalog(state), history: selectStudyHistory(state), today };
+      return generateAiNote(services, key, getStudyFacts(source, activities, startDate), options);
+    },
+    (text) => AccessibilityInfo.announceForAccessibility(text),
+  );
 
   const haveTotalsChanged =
     note !== undefined &&
     (note.totals.minutes !== getMinutes(totals) ||
       note.totals.questions !== totals.solved ||
       note.totals.accuracyPercent !== getAccuracy(totals));
-  return { note, hasStudy: activities.length > 0, isOutdated: kind === 'weekly' && haveTotalsChanged, generation };
+  return { note, hasActivity: activities.length > 0, isOutdated: kind === 'weekly' && haveTotalsChanged, generation };
 }

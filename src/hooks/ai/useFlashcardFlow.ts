@@ -10,14 +10,16 @@ import { useOverlays } from '@/hooks/useOverlays';
 import { useServices } from '@/hooks/useServices';
 import { useTranslator } from '@/hooks/useTranslator';
 import type { CardText } from '@/lib/decks/card-schedule';
+import { joinDetails } from '@/lib/join-details';
 import type { Deck, StudyTarget } from '@/lib/records';
 import { generateCards } from '@/services/ai/generate-cards';
 import { createNotesSchema } from '@/services/ai/notes-schema';
 import type { GeneratedList } from '@/services/ai/run-generation';
-import { addCards, type NewCard } from '@/services/decks/deck-actions';
+import { addDistinctCards, type NewCard } from '@/services/decks/deck-actions';
 import { createTargetSchema } from '@/services/forms/field-schemas';
 
 import { useGeneration, type Generation } from './useGeneration';
+import { useResultGuard } from './useResultGuard';
 
 const DEFAULT_CARD_COUNT = 10;
 
@@ -32,10 +34,11 @@ type FlashcardFlow = {
   result: GeneratedList<CardText> | null;
   submitNotes: () => void;
   returnToNotes: () => void;
+  confirmReturnToNotes: () => void;
   saveCards: (deckId: string, cards: readonly NewCard[]) => void;
 };
 
-/** Leads from notes to saved cards, and asks before either is lost. `deck` suggests the topic. */
+/** Holds the state of the flashcard generator, from the notes form to the save. `deck` sets the default topic. */
 export function useFlashcardFlow(deck: Deck | undefined): FlashcardFlow {
   const services = useServices();
   const { t } = useTranslator();
@@ -56,15 +59,24 @@ export function useFlashcardFlow(deck: Deck | undefined): FlashcardFlow {
     setResult,
   );
 
-  // Navigation waits for the render that lifts the guard.
-  useLeaveGuard(hasNotes && savedDeckId === null);
+  const returnToNotes = (): void => setResult(null);
+  const confirmReturnToNotes = useResultGuard('cards', result !== null && savedDeckId === null, returnToNotes);
+  useLeaveGuard(hasNotes && result === null);
+
+  // Navigates in an effect, after the render that disables the guard.
   useEffect(() => {
     if (savedDeckId !== null) router.dismissTo(`/student/decks/${savedDeckId}`);
   }, [savedDeckId]);
 
   function saveCards(deckId: string, cards: readonly NewCard[]): void {
-    addCards(services, deckId, cards);
-    showToast({ message: t('ai.cards.saved', { count: cards.length }) });
+    const savedCount = addDistinctCards(services, deckId, cards);
+    const skippedCount = cards.length - savedCount;
+    showToast({
+      message: joinDetails([
+        savedCount > 0 ? t('ai.cards.saved', { count: savedCount }) : null,
+        skippedCount > 0 ? t('ai.cards.skipped', { count: skippedCount }) : null,
+      ]),
+    });
     setSavedDeckId(deckId);
   }
 
@@ -75,7 +87,8 @@ export function useFlashcardFlow(deck: Deck | undefined): FlashcardFlow {
     generation,
     result,
     submitNotes: () => void handleSubmit(generation.startGeneration)(),
-    returnToNotes: () => setResult(null),
+    returnToNotes,
+    confirmReturnToNotes,
     saveCards,
   };
 }

@@ -12,7 +12,7 @@ export type Generation<Input> = {
   cancelGeneration: () => void;
 };
 
-/** Runs one generation at a time. Cancelling or unmounting aborts it, which also reopens the network. */
+/** Runs one generation at a time. Cancelling or unmounting aborts it, which also opens the `NetworkGate`. */
 export function useGeneration<Input, Result>(
   generateResult: (input: Input, options: GenerationOptions) => Promise<Result>,
   onSuccess?: (result: Result) => void,

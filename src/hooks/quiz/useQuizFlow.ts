@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 
 import { useGeneration, type Generation } from '@/hooks/ai/useGeneration';
+import { useResultGuard } from '@/hooks/ai/useResultGuard';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useRecord } from '@/hooks/useRecord';
 import { useServices } from '@/hooks/useServices';
@@ -29,7 +30,7 @@ type QuizFlow = {
   returnToSource: () => void;
 };
 
-/** Leads from notes or `deck` to a saved attempt, and asks before notes or an unfinished quiz are lost. */
+/** Holds the state of the quiz generator, from the source form to the saved attempt. `deck` sets the default source. */
 export function useQuizFlow(deck: Deck | undefined): QuizFlow {
   const services = useServices();
   const { t } = useTranslator();
@@ -55,12 +56,13 @@ export function useQuizFlow(deck: Deck | undefined): QuizFlow {
     setQuiz,
   );
 
-  useLeaveGuard(hasNotes || (quiz !== null && attemptId === null));
-
   function returnToSource(): void {
     setQuiz(null);
     setAttemptId(null);
   }
+
+  useResultGuard('quiz', quiz !== null && attemptId === null, returnToSource);
+  useLeaveGuard(hasNotes && quiz === null);
 
   return {
     control,

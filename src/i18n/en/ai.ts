@@ -9,8 +9,8 @@ export const ai = {
   hero: { title: 'Make it stick', message: 'A few minutes with your cards each day goes a long way.' },
   unavailable: {
     title: 'AI isn’t available on this phone',
-    message:
-      'You can still write and review cards. Tane uses only your phone’s own model, so the reason is one of these:',
+    message: 'You can still write and review cards. Tane uses only your phone’s own model.',
+    possibleCauses: 'The reason is one of these:',
     unsupported: {
       title: 'The phone isn’t supported',
       remedy: 'It takes an iPhone with Apple Intelligence and iOS 26 or later. Decks made on one sync to this phone.',
@@ -29,7 +29,7 @@ export const ai = {
   cards: {
     title: 'Flashcards',
     hint: 'Turn your notes into a deck',
-    count: 'Cards, at most',
+    count: 'Maximum number of cards',
     generate: 'Generate cards',
     generating: 'Writing your cards…',
     ready: { one: '%{count} card is ready', other: '%{count} cards are ready' },
@@ -42,6 +42,13 @@ export const ai = {
     saveTitle: 'Save to a deck',
     existingDeck: 'Existing deck',
     saved: { one: '%{count} card saved', other: '%{count} cards saved' },
+    skipped: { one: '%{count} card was already in the deck', other: '%{count} cards were already in the deck' },
+    discard: {
+      title: 'Discard these cards?',
+      message: 'They haven’t been saved to a deck yet.',
+      confirm: 'Discard cards',
+      cancel: 'Keep cards',
+    },
   },
   quiz: {
     title: 'Quiz',
@@ -56,6 +63,12 @@ export const ai = {
     correct: 'That’s right!',
     incorrect: 'Not quite. The answer is %{letter}.',
     next: 'Next question',
+    discard: {
+      title: 'Leave the quiz?',
+      message: 'Only a finished quiz is saved.',
+      confirm: 'Leave quiz',
+      cancel: 'Keep going',
+    },
     showResult: 'See result',
     result: 'Quiz result',
     score: '%{score} of %{total} correct',
@@ -69,7 +82,7 @@ export const ai = {
     deleted: 'Result deleted',
     attempts: 'Quiz results',
     notesAttempt: 'Quiz from notes',
-    empty: { title: 'No result here', message: 'Each quiz that you finish is saved with your answers.' },
+    empty: { title: 'No results to show', message: 'Each quiz that you finish is saved with your answers.' },
   },
   tip: {
     title: 'Tip of the day',
@@ -81,7 +94,7 @@ export const ai = {
   weekly: {
     title: 'Weekly summary',
     invitation: 'What went well, and what to work on next.',
-    noStudy: 'Nothing was logged in this week, so there is nothing to sum up.',
+    noStudy: 'Nothing was logged for this week, so there’s nothing to sum up.',
     generate: 'Write my summary',
     generating: 'Summing up your week…',
     outdated: 'Your figures have changed since this was written.',

@@ -48,6 +48,7 @@ export const decks = {
     showAnswer: 'Show answer',
     prompt: 'How well did you know it?',
     ratings: { again: 'Again', hard: 'Hard', good: 'Good', easy: 'Easy' },
+    undo: 'Undo last rating',
     finishedTitle: 'Review complete!',
     finishedMessage: 'Each card comes back just before you would forget it.',
     nothingDueMessage: 'No card is due today.',

@@ -5,15 +5,15 @@ export const ai: Translation<typeof english> = {
   title: 'Yapay zekâ araçları',
   shortcutHint: 'Bilgi kartları, mini testler ve özetler',
   shortcutHintWithoutModel: 'Bilgi kartı yaz ve tekrar et',
-  onDevice: 'Telefonundaki yapay zekâ yazar',
+  onDevice: 'Telefonundaki yapay zekâ hazırlar',
   privacy:
     'Yapay zekâya verdiğin notlar, öneriler ve özetler bu telefondan çıkmaz. Kaydettiğin desteler, kartlar ve mini test sonuçları hesabınla eşitlenir.',
   failed: 'Oluşturulamadı, tekrar dene',
   hero: { title: 'Aklında kalsın', message: 'Kartlarına her gün birkaç dakika ayırman yeter.' },
   unavailable: {
     title: 'Bu telefonda yapay zekâ kullanılamıyor',
-    message:
-      'Yine de kart yazıp tekrar edebilirsin. Tane yalnızca telefonunun kendi modelini kullanır; nedeni şunlardan biri:',
+    message: 'Yine de kart yazıp tekrar edebilirsin. Tane yalnızca telefonunun kendi modelini kullanır.',
+    possibleCauses: 'Nedeni şunlardan biri olabilir:',
     unsupported: {
       title: 'Telefon desteklenmiyor',
       remedy:
@@ -21,7 +21,7 @@ export const ai: Translation<typeof english> = {
     },
     downloading: {
       title: 'Model hâlâ indiriliyor',
-      remedy: 'Telefonu Wi-Fi’a bağlı ve şarjda bırak, sonra yeniden bak.',
+      remedy: 'Telefonu Wi-Fi’ye bağlı ve şarjda bırak, sonra yeniden bak.',
     },
     disabled: { title: 'Apple Intelligence kapalı', remedy: 'Ayarlar’da Apple Intelligence ve Siri bölümünden aç.' },
   },
@@ -30,7 +30,7 @@ export const ai: Translation<typeof english> = {
   cards: {
     title: 'Bilgi kartları',
     hint: 'Notlarını desteye dönüştür',
-    count: 'En fazla kart sayısı',
+    count: 'En fazla kaç kart?',
     generate: 'Kartları oluştur',
     generating: 'Kartların hazırlanıyor…',
     ready: '%{count} kart hazır',
@@ -43,6 +43,13 @@ export const ai: Translation<typeof english> = {
     saveTitle: 'Desteye kaydet',
     existingDeck: 'Mevcut deste',
     saved: '%{count} kart kaydedildi',
+    skipped: '%{count} kart destede zaten vardı',
+    discard: {
+      title: 'Bu kartlar silinsin mi?',
+      message: 'Henüz bir desteye kaydetmedin.',
+      confirm: 'Kartları sil',
+      cancel: 'Kartlara dön',
+    },
   },
   quiz: {
     title: 'Mini test',
@@ -57,6 +64,12 @@ export const ai: Translation<typeof english> = {
     correct: 'Doğru bildin!',
     incorrect: 'Bu kez olmadı. Doğru cevap: %{letter}',
     next: 'Sonraki soru',
+    discard: {
+      title: 'Testten çıkılsın mı?',
+      message: 'Yarım kalan test kaydedilmez.',
+      confirm: 'Testten çık',
+      cancel: 'Teste devam et',
+    },
     showResult: 'Sonucu gör',
     result: 'Mini test sonucu',
     score: '%{total} soruda %{score} doğru',
@@ -70,7 +83,7 @@ export const ai: Translation<typeof english> = {
     deleted: 'Sonuç silindi',
     attempts: 'Mini test sonuçları',
     notesAttempt: 'Notlardan mini test',
-    empty: { title: 'Burada sonuç yok', message: 'Bitirdiğin her mini test, cevaplarınla birlikte kaydedilir.' },
+    empty: { title: 'Gösterilecek sonuç yok', message: 'Bitirdiğin her mini test, cevaplarınla birlikte kaydedilir.' },
   },
   tip: {
     title: 'Günün önerisi',
@@ -82,7 +95,7 @@ export const ai: Translation<typeof english> = {
   weekly: {
     title: 'Haftalık özet',
     invitation: 'Neler iyi gitti, sırada ne var?',
-    noStudy: 'Bu haftada kayıt olmadığı için özetlenecek bir şey yok.',
+    noStudy: 'Bu haftaya ait kayıt olmadığı için özetlenecek bir şey yok.',
     generate: 'Özetimi yaz',
     generating: 'Haftan özetleniyor…',
     outdated: 'Bu özet yazıldıktan sonra kayıtların değişti.',

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
+import { getCardKey } from '@/lib/decks/card-duplicates';
 import type { CardText } from '@/lib/decks/card-schedule';
-import { foldText } from '@/lib/text-search';
 import { zCard, zQuizItem } from '@/services/api/generated/zod.gen';
 
-const MAX_NOTE_LENGTH = 1000;
+const MAX_AI_NOTE_LENGTH = 1000;
 
 /** The server stores neither NUL nor a lone surrogate. */
 const UNSTORABLE_CHARACTER = /[\0\ud800-\udfff]/u;
@@ -41,8 +41,8 @@ export const questionOutputSchema = z
 
 export type QuestionOutput = z.infer<typeof questionOutputSchema>;
 
-export const noteOutputSchema = z
-  .object({ text: createOutputTextSchema(z.string().min(1).max(MAX_NOTE_LENGTH)) })
+export const aiNoteOutputSchema = z
+  .object({ text: createOutputTextSchema(z.string().min(1).max(MAX_AI_NOTE_LENGTH)) })
   .meta({ title: 'Note' });
 
 /** Returns the JSON Schema of `{ items }` with 1 to `maxItemCount` items. */
@@ -60,7 +60,7 @@ export function parseOutput<Value>(output: string, schema: z.ZodType<Value>): Va
   }
 }
 
-/** Returns the valid items of `output`, so that one bad item does not cost the others. */
+/** Returns the items of `output` that match `itemSchema`, and drops the others. */
 export function parseListOutput<Item>(output: string, itemSchema: z.ZodType<Item>): Item[] {
   const items = parseOutput(output, z.object({ items: z.array(z.unknown()) }))?.items ?? [];
   return items
@@ -79,6 +79,6 @@ export function removeDuplicates<Item>(items: readonly Item[], getKey: (item: It
 export function removeDuplicateCards(cards: readonly CardText[]): CardText[] {
   return removeDuplicates(
     removeDuplicates(cards, ({ front }) => front),
-    ({ front, back }) => `${foldText(front)}\n${foldText(back)}`,
+    getCardKey,
   );
 }

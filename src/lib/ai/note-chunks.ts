@@ -4,7 +4,9 @@ export const MAX_NOTES_LENGTH = 4000;
 const TARGET_CHUNK_LENGTH = 1500;
 const MAX_ITEMS_PER_CHUNK = 7;
 const MIN_CHUNK_LENGTH = 100;
-const MAX_CUT_OFFSET = 100;
+
+/** Over half the line length of the longest card, so that a split does not separate a front from its back. */
+const MAX_SPLIT_OFFSET = 305;
 
 /** A line break, the end of a sentence and a space, in order of preference. */
 const BOUNDARY_PATTERNS = [/\n/g, /[.!?]\s/g, /\s/g];
@@ -13,7 +15,7 @@ const LOW_SURROGATE = /[\udc00-\udfff]/;
 /** The input of one model call, and the number of cards or questions to ask for. */
 export type NoteChunk = { text: string; itemCount: number };
 
-function findCutIndex(notes: string, targetIndex: number, maxOffset: number): number {
+function findSplitIndex(notes: string, targetIndex: number, maxOffset: number): number {
   const getOffset = (index: number): number => Math.abs(index - targetIndex);
   for (const pattern of BOUNDARY_PATTERNS) {
     const [nearestIndex] = [...notes.matchAll(pattern)]
@@ -32,9 +34,9 @@ export function splitNotes(notes: string, totalItemCount: number): NoteChunk[] {
     Math.min(Math.ceil(totalItemCount / MAX_ITEMS_PER_CHUNK), Math.floor(notes.length / MIN_CHUNK_LENGTH)),
   );
   const chunkLength = Math.floor(notes.length / chunkCount);
-  const maxOffset = Math.min(MAX_CUT_OFFSET, chunkLength / 2);
+  const maxOffset = Math.min(MAX_SPLIT_OFFSET, chunkLength / 2);
   const startIndexes = Array.from({ length: chunkCount }, (_, chunkIndex) =>
-    chunkIndex === 0 ? 0 : findCutIndex(notes, chunkIndex * chunkLength, maxOffset),
+    chunkIndex === 0 ? 0 : findSplitIndex(notes, chunkIndex * chunkLength, maxOffset),
   );
   return startIndexes
     .map((startIndex, chunkIndex) => ({

@@ -19,7 +19,7 @@ const NOTES_RULE =
 const STATS_RULE =
   'The user message holds a student’s study statistics as JSON. Quote its numbers exactly, and never calculate or invent one. Be warm, never blame the student, and use no Markdown.';
 
-const NOTE_TASKS: Record<AiNoteKind, string> = {
+const AI_NOTE_TASKS: Record<AiNoteKind, string> = {
   tip: 'The statistics cover the last 7 days. Give one specific study tip for today, in at most two sentences.',
   weekly: 'Summarize the week in at most four sentences: what went well, what needs attention, and one next step.',
 };
@@ -39,6 +39,6 @@ export function createQuizPrompt({ text, itemCount }: NoteChunk, language: Langu
   return createPrompt([NOTES_RULE, task], text, language);
 }
 
-export function createNotePrompt(kind: AiNoteKind, facts: StudyFacts, language: Language): ModelPrompt {
-  return createPrompt([STATS_RULE, NOTE_TASKS[kind]], JSON.stringify(facts), language);
+export function createAiNotePrompt(kind: AiNoteKind, facts: StudyFacts, language: Language): ModelPrompt {
+  return createPrompt([STATS_RULE, AI_NOTE_TASKS[kind]], JSON.stringify(facts), language);
 }

@@ -18,23 +18,23 @@ import { needsWork } from '@/lib/subjects/topic-progress';
 const MAX_SUBJECT_COUNT = 5;
 const MAX_WEAK_TOPIC_COUNT = 3;
 
-type Figures = { minutes: number; questions: number; accuracyPercent: number | null };
-type NamedFigures = Figures & { name: string };
+type Metrics = { minutes: number; questions: number; accuracyPercent: number | null };
+type NamedMetrics = Metrics & { name: string };
 
 /** Every number that a tip or a summary may quote. The model computes none. */
-export type StudyFacts = Figures & {
+export type StudyFacts = Metrics & {
   dayCount: number;
   daysStudied: number;
   daysGoalMet: number;
   averageMinutesPerDay: number;
   dailyMinutesGoal: number | null;
   dailyQuestionsGoal: number | null;
-  sameDaysOneWeekEarlier: Figures;
-  mostStudiedSubjects: NamedFigures[];
-  weakestTopics: NamedFigures[];
+  sameDaysOneWeekEarlier: Metrics;
+  mostStudiedSubjects: NamedMetrics[];
+  weakestTopics: NamedMetrics[];
 };
 
-function getFigures(totals: StudyTotals): Figures {
+function getMetrics(totals: StudyTotals): Metrics {
   return { minutes: getMinutes(totals), questions: totals.solved, accuracyPercent: getAccuracy(totals) };
 }
 
@@ -58,27 +58,27 @@ export function getStudyFacts(
     (date) => date <= today,
   );
   const periodActivities = activities.filter(({ date }) => dates.includes(date));
-  const figures = getFigures(sumTotals(periodActivities));
+  const metrics = getMetrics(sumTotals(periodActivities));
   const earlierTotals = dates.map((date) => history.totalsByDate.get(shiftDate(date, -DAYS_PER_WEEK)) ?? ZERO_TOTALS);
   const goal = getGoalOn(history.goalHistory, dates.at(-1) ?? today);
 
   return {
-    ...figures,
+    ...metrics,
     dayCount: dates.length,
     daysStudied: groupTotals(periodActivities, 'date').size,
     daysGoalMet: dates.filter((date) => isGoalMetOn(history, date)).length,
-    averageMinutesPerDay: Math.floor(figures.minutes / dates.length),
+    averageMinutesPerDay: Math.floor(metrics.minutes / dates.length),
     dailyMinutesGoal: goal?.dailyMinutesGoal ?? null,
     dailyQuestionsGoal: goal?.dailyQuestionsGoal ?? null,
-    sameDaysOneWeekEarlier: getFigures(sumTotals(earlierTotals)),
+    sameDaysOneWeekEarlier: getMetrics(sumTotals(earlierTotals)),
     mostStudiedSubjects: listNamedTotals(subjects, groupTotals(periodActivities, 'subjectId'))
-      .map(({ name, totals }) => ({ name, ...getFigures(totals) }))
+      .map(({ name, totals }) => ({ name, ...getMetrics(totals) }))
       .sort((left, right) => right.minutes - left.minutes || right.questions - left.questions)
       .slice(0, MAX_SUBJECT_COUNT),
     weakestTopics: listNamedTotals(topics, groupTotals(periodActivities, 'topicId'))
       .filter(({ totals }) => needsWork(totals))
       .sort((left, right) => left.totals.correct / left.totals.solved - right.totals.correct / right.totals.solved)
       .slice(0, MAX_WEAK_TOPIC_COUNT)
-      .map(({ name, totals }) => ({ name, ...getFigures(totals) })),
+      .map(({ name, totals }) => ({ name, ...getMetrics(totals) })),
   };
 }

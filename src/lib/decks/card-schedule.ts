@@ -18,7 +18,7 @@ const GRADES: Record<CardRating, Grade> = {
   easy: Rating.Easy,
 };
 
-// With a single short step, a card either returns within the same review or leaves for at least a day.
+// With a single short step, a rated card is either requeued in the same review or due in at least a day.
 const scheduler = fsrs({ learning_steps: ['1m'], relearning_steps: ['1m'] });
 
 function toSchedulerCard({ schedule, lastReviewedAt }: ReviewState, nowMs: number): CardInput {

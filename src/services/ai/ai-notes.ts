@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { noteOutputSchema, parseOutput } from '@/lib/ai/model-output';
-import { createNotePrompt, type AiNoteKind } from '@/lib/ai/prompts';
+import { aiNoteOutputSchema, parseOutput } from '@/lib/ai/model-output';
+import { createAiNotePrompt, type AiNoteKind } from '@/lib/ai/prompts';
 import type { StudyFacts } from '@/lib/ai/study-facts';
 import type { LocalDate } from '@/lib/local-date';
 import type { Language } from '@/lib/records';
@@ -36,18 +36,18 @@ function isReplacedBy(note: AiNote, key: AiNoteKey): boolean {
   return matchesKey(note, key) || (note.kind === 'tip' && key.kind === 'tip' && note.periodKey !== key.periodKey);
 }
 
-/** Generates a tip or a summary from `facts` and stores it on this device only. Unusable output rejects. */
+/** Generates a tip or a summary from `facts`, stores it locally and returns its text. Rejects on invalid output. */
 export async function generateAiNote(
   { adapters, networkGate, store }: Services,
   key: AiNoteKey,
   facts: StudyFacts,
   { signal }: GenerationOptions,
-): Promise<void> {
-  const prompt = createNotePrompt(key.kind, facts, key.language);
+): Promise<string> {
+  const prompt = createAiNotePrompt(key.kind, facts, key.language);
   const output = await networkGate.pauseDuring(() =>
-    callModel(adapters.model, prompt, z.toJSONSchema(noteOutputSchema), signal),
+    callModel(adapters.model, prompt, z.toJSONSchema(aiNoteOutputSchema), signal),
   );
-  const parsedOutput = parseOutput(output, noteOutputSchema);
+  const parsedOutput = parseOutput(output, aiNoteOutputSchema);
   if (parsedOutput === null) throw new Error(`model output for kind ${key.kind} is not a valid note`);
 
   const note: AiNote = {
@@ -57,4 +57,5 @@ export async function generateAiNote(
     totals: { minutes: facts.minutes, questions: facts.questions, accuracyPercent: facts.accuracyPercent },
   };
   store.setValue(AI_NOTES, [note, ...store.getValue(AI_NOTES).filter((storedNote) => !isReplacedBy(storedNote, key))]);
+  return note.text;
 }

@@ -23,7 +23,7 @@ export function createNativeModel(): OnDeviceModel {
   let previousCall: Promise<unknown> = Promise.resolve();
   return {
     isAvailable: () => AppleFoundationModels.isAvailable(),
-    // The library cannot cancel a call, so a new one waits for any that its caller abandoned.
+    // The library cannot cancel a call, so calls are serialized: one may still run after its caller aborted.
     generate(prompt, outputSchema) {
       const call = previousCall.then(() => generateText(prompt, outputSchema));
       previousCall = Promise.allSettled([call]);

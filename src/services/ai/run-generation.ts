@@ -14,7 +14,7 @@ export const MODEL_TIMEOUT_MS = 90_000;
 
 export type GenerationOptions = {
   signal: AbortSignal;
-  /** Receives the share of the model calls that have ended, within 0..1. */
+  /** Receives the fraction of completed model calls, within 0..1. */
   onProgress?: (progress: number) => void;
 };
 
@@ -39,20 +39,20 @@ export function callModel(
 ): Promise<string> {
   if (signal.aborted) return Promise.reject(new Error('signal was aborted before the model call'));
   return new Promise((resolve, reject) => {
-    function stopWaiting(): void {
-      clearTimeout(timeout);
-      signal.removeEventListener('abort', abandonCall);
+    function removeAbortTriggers(): void {
+      clearTimeout(timeoutId);
+      signal.removeEventListener('abort', rejectCall);
     }
-    function abandonCall(): void {
-      stopWaiting();
+    function rejectCall(): void {
+      removeAbortTriggers();
       reject(new Error(signal.aborted ? 'signal was aborted' : `model call exceeded ${MODEL_TIMEOUT_MS} ms`));
     }
-    const timeout = setTimeout(abandonCall, MODEL_TIMEOUT_MS);
-    signal.addEventListener('abort', abandonCall);
+    const timeoutId = setTimeout(rejectCall, MODEL_TIMEOUT_MS);
+    signal.addEventListener('abort', rejectCall);
     void model
       .generate(prompt, outputSchema)
       .catch(() => '')
-      .finally(stopWaiting)
+      .finally(removeAbortTriggers)
       .then(resolve);
   });
 }

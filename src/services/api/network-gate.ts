@@ -1,4 +1,4 @@
-/** Holds back every new API request while at least one task has paused the network. */
+/** Defers new API requests while any task passed to `pauseDuring` is pending. */
 export class NetworkGate {
   private readonly runningTasks = new Set<Promise<unknown>>();
 

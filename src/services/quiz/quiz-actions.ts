@@ -15,8 +15,8 @@ import { selectDeckCards } from '@/services/decks/deck-selectors';
 
 import type { QuizRequest } from './quiz-schema';
 
-/** Asked for in addition, so that an invalid or repeated question rarely shortens the quiz. */
-const SPARE_QUESTION_COUNT = 2;
+/** Requested on top of `questionCount`, to replace invalid and duplicate questions. */
+const EXTRA_QUESTION_COUNT = 2;
 
 /** Returns `MIN_QUESTION_COUNT` to `questionCount` questions, or rejects. It stores nothing. */
 export async function generateQuizQuestions(
@@ -26,7 +26,7 @@ export async function generateQuizQuestions(
 ): Promise<QuizQuestion[]> {
   const sourceText =
     deckId === null ? notes : convertCardsToNotes(selectDeckCards(services.store.getState(), deckId), Math.random);
-  const chunks = splitNotes(sourceText, questionCount + SPARE_QUESTION_COUNT);
+  const chunks = splitNotes(sourceText, questionCount + EXTRA_QUESTION_COUNT);
   const request = { chunks, itemSchema: questionOutputSchema, createPrompt: createQuizPrompt };
   const { items } = await generateList(services, request, options);
   const questions = assembleQuiz(items, questionCount, Math.random);

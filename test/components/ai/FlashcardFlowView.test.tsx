@@ -1,6 +1,8 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
+import { KeepAwake } from '@/components/timer/KeepAwake';
 import { selectDeckCards } from '@/services/decks/deck-selectors';
 import { selectUnsyncedRows } from '@/services/sync/upload-queue';
 
@@ -12,7 +14,8 @@ import { renderApp } from '../../support/render-app';
 const NOTES = 'Osmosis moves water.';
 
 async function renderWithNotes(notes = NOTES, url = '/student/ai/flashcards', records = {}) {
-  const app = await renderApp(url, { records, api: {} });
+  const app = await renderApp('/student/ai', { records, api: {} });
+  await act(async () => router.navigate(url));
   fireEvent.changeText(await screen.findByLabelText('Your notes'), notes);
   await app.advanceTime(0);
   return { ...app, generate: jest.spyOn(app.services.adapters.model, 'generate') };
@@ -31,6 +34,50 @@ test('saves the cards that remain to the deck that opened the screen', async () 
 
   expect(selectDeckCards(services.store.getState(), deck.id)).toMatchObject(FAKE_CARDS.slice(1));
   expect(getPathname()).toBe(`/student/decks/${deck.id}`);
+});
+
+test('skips a generated card that the deck already has', async () => {
+  const deck = buildRecord('decks');
+  const records = { decks: [deck], cards: [buildRecord('cards', { ...FAKE_CARDS[0], deckId: deck.id })] };
+  const { services } = await renderWithNotes(NOTES, `/student/ai/flashcards?deckId=${deck.id}`, records);
+
+  await pressButton('Generate cards');
+  await pressButton('Save 3 cards');
+  await pressButton('Save');
+
+  expect(selectDeckCards(services.store.getState(), deck.id)).toMatchObject(FAKE_CARDS);
+  expect(screen.getByText('2 cards saved · 1 card was already in the deck')).toBeOnTheScreen();
+});
+
+test('sends no request between the tap on Generate and the result', async () => {
+  const { services } = await renderWithNotes();
+  const initialRequestCount = services.apiRequests.length;
+
+  await pressButton('Generate cards');
+  await screen.findByText('3 cards are ready');
+
+  expect(services.apiRequests).toHaveLength(initialRequestCount);
+});
+
+test('goes back from unsaved cards to the notes', async () => {
+  await renderWithNotes();
+  await pressButton('Generate cards');
+  await screen.findByText('3 cards are ready');
+
+  await pressButton('Back');
+  await pressButton('Discard cards');
+
+  expect(screen.getByLabelText('Your notes')).toHaveDisplayValue(NOTES);
+});
+
+test('keeps the screen on during a generation', async () => {
+  const { generate } = await renderWithNotes();
+  generate.mockReturnValue(new Promise(jest.fn()));
+
+  await pressButton('Generate cards');
+  await screen.findByText('Writing your cards…');
+
+  expect(screen.UNSAFE_queryAllByType(KeepAwake).length).toBe(1);
 });
 
 test('keeps the notes and saves nothing after unusable output', async () => {
@@ -64,7 +111,7 @@ test('cancelling returns to the notes without an error', async () => {
   expect(screen.queryAllByText('Couldn’t create, try again')).toHaveLength(0);
 });
 
-test('leaving during a generation asks first and then reopens the network', async () => {
+test('opens the network gate once leaving a generation is confirmed', async () => {
   const { services, generate } = await renderWithNotes();
   generate.mockReturnValue(new Promise(jest.fn()));
   await pressButton('Generate cards');

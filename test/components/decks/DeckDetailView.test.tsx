@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { selectDeckCards, selectDecks } from '@/services/decks/deck-selectors';
 
@@ -17,7 +17,7 @@ async function typeCard(front: string, back: string) {
   fireEvent.changeText(screen.getByLabelText('Back (answer)'), back);
 }
 
-test('adds a handwritten card and empties the form for the next', async () => {
+test('adds a typed card and resets the form', async () => {
   const { services } = await renderDeck();
   await pressButton('Add card');
 
@@ -30,7 +30,7 @@ test('adds a handwritten card and empties the form for the next', async () => {
   expect(screen.getByLabelText('Front (question)')).toHaveDisplayValue('');
 });
 
-test('stores a second card beside the first', async () => {
+test('stores consecutive cards under different ids', async () => {
   const { services } = await renderDeck();
   await pressButton('Add card');
   await typeCard('Osmosis', 'Moves water');
@@ -45,6 +45,18 @@ test('stores a second card beside the first', async () => {
   ]);
 });
 
+test('keeps the edit of a card that is deleted while its form is open', async () => {
+  const card = buildRecord('cards', { deckId: DECK.id });
+  const { services } = await renderDeck([card]);
+  fireEvent.press(await screen.findByText(card.front));
+  await typeCard('Osmosis', 'Moves water');
+  await act(async () => services.records.deleteRecords('cards', [card.id]));
+
+  await pressButton('Save');
+
+  expect(selectDeckCards(services.store.getState(), DECK.id)).toMatchObject([{ id: card.id, front: 'Osmosis' }]);
+});
+
 test('renames the deck', async () => {
   const { services } = await renderDeck();
   await pressButton('More options');
@@ -56,7 +68,7 @@ test('renames the deck', async () => {
   expect(selectDecks(services.store.getState())).toMatchObject([{ id: DECK.id, title: 'Organelles' }]);
 });
 
-test('deletes the deck after asking', async () => {
+test('deletes the deck after confirmation', async () => {
   const { services } = await renderDeck([buildRecord('cards', { deckId: DECK.id })]);
 
   await pressButton('More options');

@@ -8,7 +8,8 @@ import { buildRecord } from '../../support/record-builders';
 import { renderApp } from '../../support/render-app';
 
 async function startQuiz() {
-  const app = await renderApp('/student/ai/quiz');
+  const app = await renderApp('/student/ai');
+  await pressButton(/Test yourself/);
   fireEvent.changeText(await screen.findByLabelText('Your notes'), 'Osmosis moves water.');
   await pressButton('Generate quiz');
   return app;
@@ -33,6 +34,28 @@ test('saves the score and lists the mistake', async () => {
   expect(zQuizAttempt.array().parse(selectQuizAttempts(services.store.getState()))).toMatchObject([
     { score: 4, deckId: null },
   ]);
+});
+
+test('leaves a saved result without a confirmation', async () => {
+  const { getPathname } = await startQuiz();
+  await answerQuestion('Right option');
+  await answerQuestion('Right option');
+  await answerQuestion('Right option');
+  await answerQuestion('Right option');
+  await answerQuestion('Right option', 'See result');
+
+  await pressButton('Back');
+
+  expect(getPathname()).toBe('/student/ai');
+});
+
+test('keeps the notes when an unfinished quiz is closed', async () => {
+  await startQuiz();
+
+  await pressButton('Close');
+  await pressButton('Leave quiz');
+
+  expect(screen.getByLabelText('Your notes')).toHaveDisplayValue('Osmosis moves water.');
 });
 
 test('does not change an answer after its feedback', async () => {

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import {
   cardOutputSchema,
   createListJsonSchema,
-  noteOutputSchema,
+  aiNoteOutputSchema,
   parseListOutput,
   questionOutputSchema,
   removeDuplicateCards,
@@ -37,7 +37,7 @@ test('describes questions with the keywords that Apple’s parser reads', () => 
 test.each([
   ['cards', createListJsonSchema(cardOutputSchema, 7)],
   ['questions', createListJsonSchema(questionOutputSchema, 7)],
-  ['a note', z.toJSONSchema(noteOutputSchema)],
+  ['a note', z.toJSONSchema(aiNoteOutputSchema)],
 ])('the schema of %s has no keyword that Apple’s parser refuses', (_name, jsonSchema) => {
   expect(JSON.stringify(jsonSchema)).not.toMatch(/"(\$ref|allOf|oneOf|prefixItems|multipleOf|null)"/);
 });

@@ -14,13 +14,22 @@ test('asks for 20 cards from 4,000 characters in three calls', () => {
   expect(chunks.map(({ itemCount }) => itemCount)).toEqual([7, 7, 6]);
 });
 
-test('cuts at the end of a sentence', () => {
+test('splits at the end of a sentence', () => {
   const chunks = splitNotes(SENTENCE.repeat(77).trim(), 20);
 
   expect(chunks.map(({ text }) => text.slice(-5))).toEqual(['cell.', 'cell.', 'cell.']);
 });
 
-test('does not cut a surrogate pair in text without spaces', () => {
+test('does not split the line of a card of maximum length', () => {
+  const line = `${'front? '.repeat(29).slice(0, 200)} — ${'back. '.repeat(67).slice(0, 400)}`;
+  const lines = Array.from({ length: 5 }, () => line);
+
+  const chunks = splitNotes(lines.join('\n'), 7);
+
+  expect(chunks.flatMap(({ text }) => text.split('\n'))).toEqual(lines);
+});
+
+test('does not split a surrogate pair in text without spaces', () => {
   const chunks = splitNotes('😀'.repeat(1001), 5);
 
   expect(chunks.map(({ text }) => text.length)).toEqual([1000, 1002]);

@@ -34,7 +34,7 @@ test('sends no request during a model call or between two calls', async () => {
   expect(services.apiRequests).toEqual([]);
 });
 
-test('sends the held request after the model fails', async () => {
+test('sends the deferred request after the model fails', async () => {
   const { services, calls, outcomes } = await startPendingGeneration();
 
   calls[0].reject(new Error('Unsafe content'));
@@ -45,7 +45,7 @@ test('sends the held request after the model fails', async () => {
   expect(services.apiRequests).toMatchObject([{ route: 'POST /sync' }]);
 });
 
-test('sends the held request on cancellation, without waiting for the model', async () => {
+test('sends the deferred request on cancellation, without waiting for the model', async () => {
   const { controller, outcomes } = await startPendingGeneration();
 
   controller.abort();
@@ -53,7 +53,7 @@ test('sends the held request on cancellation, without waiting for the model', as
   expect(await outcomes).toMatchObject([{ status: 'rejected' }, { status: 'fulfilled' }]);
 });
 
-test('sends the held request when a model call times out', async () => {
+test('sends the deferred request when a model call times out', async () => {
   const { outcomes } = await startPendingGeneration();
 
   await jest.advanceTimersByTimeAsync(MODEL_TIMEOUT_MS);
@@ -71,7 +71,7 @@ test('starts no further model call after cancellation', async () => {
   expect(calls).toHaveLength(1);
 });
 
-test('holds the request until the last of two generations ends', async () => {
+test('defers the request until the last of two generations ends', async () => {
   const { services, controller } = await startPendingGeneration();
   void generateCards(services, 'Diffusion moves gases.', 5, { signal: new AbortController().signal });
 

@@ -16,7 +16,7 @@ import { ModelUnavailableCard } from './ModelUnavailableCard';
 import { PrivacyNote } from './PrivacyNote';
 import { ToolTiles } from './ToolTiles';
 
-export function AiHubView(): ReactElement {
+export function AiToolsView(): ReactElement {
   const today = useToday();
   const isModelAvailable = useIsModelAvailable();
   const history = useAccountState(selectStudyHistory);

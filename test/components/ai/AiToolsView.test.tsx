@@ -1,5 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { createFakeAdapters } from '../../support/fake-adapters';
 import { FAKE_NOTE_TEXT } from '../../support/fake-model';
@@ -18,6 +19,25 @@ test('shows the tools when the model has become available on return to the foreg
   await act(async () => focusManager.onFocus());
 
   expect(screen.getByText('Turn your notes into a deck')).toBeOnTheScreen();
+});
+
+test('names the Apple Intelligence setting as a cause on iOS only', async () => {
+  const adapters = createFakeAdapters();
+  jest.spyOn(adapters.model, 'isAvailable').mockReturnValue(false);
+
+  await renderApp('/student/ai', { adapters });
+
+  expect(await screen.findByText('The phone isn’t supported')).toBeOnTheScreen();
+  expect(screen.queryAllByText('Apple Intelligence is switched off').length).toBe({ ios: 1, android: 0 }[Platform.OS]);
+});
+
+test('announces a generated tip to screen readers', async () => {
+  await renderApp('/student/ai', { records: buildGoalDays([TEST_DATE]) });
+
+  await pressButton('Get today’s tip');
+  await screen.findByText(FAKE_NOTE_TEXT);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(FAKE_NOTE_TEXT);
 });
 
 test('gives one tip a day', async () => {
@@ -43,7 +63,7 @@ test('builds the tip from the last 7 days', async () => {
   expect(JSON.parse(generate.mock.calls[0][0].input)).toMatchObject({ dayCount: 7, minutes: 100, questions: 40 });
 });
 
-test('offers to update the summary in Stats after the week’s figures change', async () => {
+test('offers to update the summary in Stats after the week’s totals change', async () => {
   const { services } = await renderApp('/student/stats', { records: buildGoalDays([TEST_DATE]) });
   await pressButton('Write my summary');
   await screen.findByText(FAKE_NOTE_TEXT);
