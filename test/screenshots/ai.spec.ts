@@ -3,16 +3,16 @@ import { expect, test } from '../support/browser/fixtures';
 import { buildRecord } from '../support/record-builders';
 import { SAMPLE_NOTES } from '../support/sample-notes';
 
-test('the AI Tools hub', async ({ t, getSeededAccount, openDevice, captureScreen }) => {
+test('AI Tools with a model', async ({ t, getSeededAccount, openDevice, captureScreen }) => {
   const page = await openDevice(await getSeededAccount('student'), '/student/ai');
   await expect(page.getByText(t('ai.cards.hint'))).toBeVisible();
-  await captureScreen('ai-hub');
+  await captureScreen('ai-tools');
 
   await clickButton(page, t('ai.tip.generate'));
   await clickButton(page, t('ai.weekly.generate'));
   await expect(page.getByText(t('ai.weekly.generating'))).toBeHidden();
   await page.getByText(t('ai.privacy')).scrollIntoViewIfNeeded();
-  await captureScreen('ai-hub-summary');
+  await captureScreen('ai-tools-summary');
 
   await clickButton(page, t('common.back'));
   await page.getByRole('button', { name: t('ai.title') }).scrollIntoViewIfNeeded();
@@ -62,6 +62,11 @@ test('a quiz', async ({ t, variant, createAccount, openDevice, captureScreen }) 
   await captureScreen('quiz-deck-too-small');
   await page.getByRole('radio', { name: t('ai.quiz.sources.notes') }).click();
 
+  // Descending sort keys reverse every shuffle, so the correct option is always D.
+  await page.evaluate(() => {
+    let sortKey = 1;
+    Math.random = () => (sortKey *= 0.99);
+  });
   await clickButton(page, t('ai.quiz.generate'));
   const firstOption = page.getByRole('button', { name: /^A: / });
   await expect(firstOption).toBeVisible();
@@ -76,7 +81,7 @@ test('a quiz', async ({ t, variant, createAccount, openDevice, captureScreen }) 
 
   async function answerNextQuestion() {
     await clickButton(page, t('ai.quiz.next'));
-    await firstOption.click();
+    await page.getByRole('button', { name: /^D: / }).click();
   }
   await answerNextQuestion();
   await answerNextQuestion();

@@ -4,6 +4,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { DetailHeader } from '@/components/ui/DetailHeader';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { ScreenScroll } from '@/components/ui/ScreenScroll';
 import type { Generation } from '@/hooks/ai/useGeneration';
@@ -37,7 +38,9 @@ export function GenerationForm({ tool, generation, hasNotes, onSubmit, children 
           <GenerationProgress title={t(`ai.${tool}.generating`)} progress={generation.progress} />
         </ScreenScroll>
         <ScreenFooter>
-          <Button label={t('common.cancel')} variant="surface" onPress={generation.cancelGeneration} />
+          <DoubleTapGuard>
+            <Button label={t('common.cancel')} variant="surface" onPress={generation.cancelGeneration} />
+          </DoubleTapGuard>
         </ScreenFooter>
       </>
     );

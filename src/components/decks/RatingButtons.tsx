@@ -1,5 +1,5 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -11,7 +11,7 @@ import { useTranslator } from '@/hooks/useTranslator';
 import type { Translator } from '@/i18n/translator';
 import { CARD_RATINGS, getIntervalMs, type CardRating } from '@/lib/decks/card-schedule';
 import type { Flashcard } from '@/lib/records';
-import { DURATIONS_MS, RADII } from '@/theme/metrics';
+import { RADII } from '@/theme/metrics';
 import { applyOpacity, type ColorName } from '@/theme/themes';
 
 const RATING_COLORS: Record<CardRating, ColorName> = {
@@ -28,19 +28,12 @@ function formatInterval({ t, formatDuration }: Translator, intervalMs: number): 
   return t('common.units.days', { count: Math.round(intervalMs / millisecondsInDay) });
 }
 
-/** The four ratings, each with the interval that it would give `card`. */
+/** The four ratings, each with the time until it would bring `card` back. */
 export function RatingButtons({ card, onRate }: Props): ReactElement {
   const translator = useTranslator();
   const { colors } = useTheme();
   const styles = useStyles();
   const nowMs = useServices().adapters.clock.getNowMs();
-  const [isEnabled, setIsEnabled] = useState(false);
-
-  // The buttons replace Show answer, so they are disabled during the flip: a double tap would rate an unread card.
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setIsEnabled(true), DURATIONS_MS.slow);
-    return () => clearTimeout(timeoutId);
-  }, []);
 
   return (
     <Row>
@@ -52,11 +45,10 @@ export function RatingButtons({ card, onRate }: Props): ReactElement {
           <Touchable
             key={rating}
             aria-label={`${label}: ${intervalText}`}
-            disabled={!isEnabled}
             onPress={() => onRate(rating)}
             style={[styles.button, { borderColor: applyOpacity(colors[color], 0.35) }]}
           >
-            <Text variant="button" color={color} maxFontSizeMultiplier={1.15}>
+            <Text variant="button" color={color} numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.15}>
               {label}
             </Text>
             <Text variant="caption" color="textSubdued" isCentered maxFontSizeMultiplier={1.15}>

@@ -48,7 +48,7 @@ export function ReviewCardStack({ card, isFlipped, followingCardCount, onFlip }:
         </CardFace>
         <CardFace side="back" flipProgress={flipProgress} isShown={isFlipped} onPress={onFlip}>
           <DeckTag deckId={card.deckId} />
-          <Text variant="input" color="textSubdued" isCentered numberOfLines={3}>
+          <Text variant="section" color="textSubdued" isCentered numberOfLines={3}>
             {card.front}
           </Text>
           <View style={styles.divider} />

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { Text } from '@/components/ui/Text';
 import { useScreenPadding } from '@/hooks/useScreenPadding';
 import { useTranslator } from '@/hooks/useTranslator';
@@ -14,12 +15,13 @@ import { ReviewCardStack } from './ReviewCardStack';
 
 type Props = { card: Flashcard; followingCardCount: number; onRate: (rating: CardRating) => void };
 
-/** One showing of a card. The ratings appear once its back has been seen. */
+/** One card of a review. The ratings appear once its back has been seen. */
 export function ReviewStep({ card, followingCardCount, onRate }: Props): ReactElement {
   const { t } = useTranslator();
   const padding = useScreenPadding();
   const [flipCount, setFlipCount] = useState(0);
   const isFlipped = flipCount % 2 === 1;
+  const isAnswerUnseen = flipCount === 0;
 
   function flipCard(): void {
     AccessibilityInfo.announceForAccessibility(isFlipped ? card.front : card.back);
@@ -29,8 +31,8 @@ export function ReviewStep({ card, followingCardCount, onRate }: Props): ReactEl
   return (
     <View style={[styles.step, padding]}>
       <ReviewCardStack card={card} isFlipped={isFlipped} followingCardCount={followingCardCount} onFlip={flipCard} />
-      <View style={styles.actions}>
-        {flipCount === 0 ? (
+      <DoubleTapGuard key={String(isAnswerUnseen)} style={styles.actions}>
+        {isAnswerUnseen ? (
           <Button label={t('decks.review.showAnswer')} onPress={flipCard} />
         ) : (
           <>
@@ -40,7 +42,7 @@ export function ReviewStep({ card, followingCardCount, onRate }: Props): ReactEl
             <RatingButtons card={card} onRate={onRate} />
           </>
         )}
-      </View>
+      </DoubleTapGuard>
     </View>
   );
 }

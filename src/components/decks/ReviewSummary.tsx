@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListCard } from '@/components/ui/ListCard';
@@ -69,7 +70,9 @@ export function ReviewSummary({ deckId, session: { completedCount, recalledCount
         )}
       </ScreenScroll>
       <ScreenFooter>
-        <Button label={t('common.done')} onPress={goBack} />
+        <DoubleTapGuard>
+          <Button label={t('common.done')} onPress={goBack} />
+        </DoubleTapGuard>
       </ScreenFooter>
     </>
   );

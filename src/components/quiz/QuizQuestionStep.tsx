@@ -1,8 +1,10 @@
-import type { ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { Mascot } from '@/components/ui/Mascot';
 import { Row } from '@/components/ui/Row';
@@ -37,6 +39,7 @@ export function QuizQuestionStep({
 }: Props): ReactElement {
   const { t } = useTranslator();
   const playHaptic = useHaptics();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const { options, answerIndex } = question;
   const isAnswered = chosenIndex !== undefined;
   const isCorrect = chosenIndex === answerIndex;
@@ -59,41 +62,50 @@ export function QuizQuestionStep({
     onChoose(optionIndex);
   }
 
+  // On a short screen the feedback card covers the last two options.
+  function scrollToAnswer(): void {
+    if (answerIndex >= options.length / 2) scrollRef.current?.scrollToEnd();
+  }
+
   return (
     <>
-      <ScreenScroll>
+      <ScreenScroll ref={scrollRef}>
         <HeroCard style={styles.question}>
           <Tag label={t('ai.quiz.questionNumber', { number: questionNumber })} icon="sparkles" color="onHero" />
           <Text variant={question.question.length > 100 ? 'section' : 'heading'} color="onHero">
             {question.question}
           </Text>
         </HeroCard>
-        {options.map((option, optionIndex) => (
-          <QuizOption
-            key={option}
-            letter={OPTION_LETTERS.charAt(optionIndex)}
-            text={option}
-            outcome={getOutcome(optionIndex)}
-            onPress={() => chooseOption(optionIndex)}
-          />
-        ))}
+        <DoubleTapGuard style={styles.options}>
+          {options.map((option, optionIndex) => (
+            <QuizOption
+              key={option}
+              letter={OPTION_LETTERS.charAt(optionIndex)}
+              text={option}
+              outcome={getOutcome(optionIndex)}
+              onPress={() => chooseOption(optionIndex)}
+            />
+          ))}
+        </DoubleTapGuard>
       </ScreenScroll>
       {isAnswered && (
         <ScreenFooter>
-          <Card>
-            <Row>
-              <Mascot pose={isCorrect ? 'success' : 'focus'} size={44} />
-              <Text
-                variant="button"
-                color={isCorrect ? 'success' : 'danger'}
-                maxFontSizeMultiplier={1.3}
-                style={styles.feedback}
-              >
-                {getFeedback(chosenIndex)}
-              </Text>
-            </Row>
-            <Button label={continueLabel} onPress={onContinue} />
-          </Card>
+          <View onLayout={scrollToAnswer}>
+            <Card>
+              <Row>
+                <Mascot pose={isCorrect ? 'success' : 'focus'} size={44} />
+                <Text
+                  variant="button"
+                  color={isCorrect ? 'success' : 'danger'}
+                  maxFontSizeMultiplier={1.3}
+                  style={styles.feedback}
+                >
+                  {getFeedback(chosenIndex)}
+                </Text>
+              </Row>
+              <Button label={continueLabel} onPress={onContinue} />
+            </Card>
+          </View>
         </ScreenFooter>
       )}
     </>
@@ -102,5 +114,6 @@ export function QuizQuestionStep({
 
 const styles = StyleSheet.create({
   question: { alignItems: 'flex-start', gap: SPACE.sm, padding: SPACE.xl },
+  options: { gap: SPACE.md },
   feedback: { flex: 1 },
 });

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { ProgressHeader } from '@/components/decks/ProgressHeader';
 import { Button } from '@/components/ui/Button';
 import { DetailHeader } from '@/components/ui/DetailHeader';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { useTranslator } from '@/hooks/useTranslator';
 import type { QuizQuestion } from '@/lib/quiz/quiz-questions';
@@ -40,7 +41,9 @@ export function QuizRun({ questions, attempt, onComplete, onRestart }: Props): R
         <DetailHeader title={t('ai.quiz.result')} />
         <AttemptView attempt={attempt} />
         <ScreenFooter>
-          <Button label={t('ai.quiz.another')} icon="refresh" onPress={onRestart} />
+          <DoubleTapGuard>
+            <Button label={t('ai.quiz.another')} icon="refresh" onPress={onRestart} />
+          </DoubleTapGuard>
         </ScreenFooter>
       </>
     );

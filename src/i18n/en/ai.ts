@@ -4,7 +4,7 @@ export const ai = {
   shortcutHintWithoutModel: 'Write and review flashcards',
   onDevice: 'Written by AI on this phone',
   privacy:
-    'Notes you give the AI, tips and summaries never leave this phone. Decks, cards and quiz results that you save sync to your account.',
+    'The notes you give the AI never leave this phone, nor do its tips and summaries. Saved decks and quiz results sync to your account.',
   failed: 'Couldn’t create, try again',
   hero: { title: 'Make it stick', message: 'A few minutes with your cards each day goes a long way.' },
   unavailable: {

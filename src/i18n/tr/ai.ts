@@ -5,9 +5,9 @@ export const ai: Translation<typeof english> = {
   title: 'Yapay zekâ araçları',
   shortcutHint: 'Bilgi kartları, mini testler ve özetler',
   shortcutHintWithoutModel: 'Bilgi kartı yaz ve tekrar et',
-  onDevice: 'Telefonundaki yapay zekâ hazırlar',
+  onDevice: 'Telefonundaki yapay zekâ yazar',
   privacy:
-    'Yapay zekâya verdiğin notlar, öneriler ve özetler bu telefondan çıkmaz. Kaydettiğin desteler, kartlar ve mini test sonuçları hesabınla eşitlenir.',
+    'Yapay zekâya verdiğin notlar ile aldığın öneri ve özetler bu telefondan çıkmaz. Kaydettiğin desteler ve mini test sonuçları hesabınla eşitlenir.',
   failed: 'Oluşturulamadı, tekrar dene',
   hero: { title: 'Aklında kalsın', message: 'Kartlarına her gün birkaç dakika ayırman yeter.' },
   unavailable: {

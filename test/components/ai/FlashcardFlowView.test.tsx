@@ -6,9 +6,10 @@ import { KeepAwake } from '@/components/timer/KeepAwake';
 import { selectDeckCards } from '@/services/decks/deck-selectors';
 import { selectUnsyncedRows } from '@/services/sync/upload-queue';
 
+import { skipDoubleTapTimeout } from '../../support/double-tap';
 import { FAKE_CARDS } from '../../support/fake-model';
 import { pressButton } from '../../support/press-button';
-import { buildRecord } from '../../support/record-builders';
+import { buildRecord, TEST_SUBJECT } from '../../support/record-builders';
 import { renderApp } from '../../support/render-app';
 
 const NOTES = 'Osmosis moves water.';
@@ -34,6 +35,22 @@ test('saves the cards that remain to the deck that opened the screen', async () 
 
   expect(selectDeckCards(services.store.getState(), deck.id)).toMatchObject(FAKE_CARDS.slice(1));
   expect(getPathname()).toBe(`/student/decks/${deck.id}`);
+});
+
+test('preselects the existing deck of the chosen topic', async () => {
+  const topic = buildRecord('topics');
+  const deck = buildRecord('decks', { topicId: topic.id });
+  const records = { subjects: [TEST_SUBJECT], topics: [topic], decks: [deck] };
+  const { services } = await renderWithNotes(NOTES, '/student/ai/flashcards', records);
+  fireEvent.press(screen.getByText('Choose a subject'));
+  fireEvent.press(await screen.findByText(TEST_SUBJECT.name));
+  fireEvent.press(await screen.findByText(topic.name));
+
+  await pressButton('Generate cards');
+  await pressButton('Save 3 cards');
+  await pressButton('Save');
+
+  expect(selectDeckCards(services.store.getState(), deck.id)).toMatchObject(FAKE_CARDS);
 });
 
 test('skips a generated card that the deck already has', async () => {
@@ -105,10 +122,23 @@ test('cancelling returns to the notes without an error', async () => {
   generate.mockReturnValue(new Promise(jest.fn()));
 
   await pressButton('Generate cards');
+  await screen.findByText('Writing your cards…');
+  await skipDoubleTapTimeout();
   await pressButton('Cancel');
 
   expect(await screen.findByLabelText('Your notes')).toHaveDisplayValue(NOTES);
   expect(screen.queryAllByText('Couldn’t create, try again')).toHaveLength(0);
+});
+
+test('does not cancel on a double tap of Generate', async () => {
+  const { generate, advanceTime } = await renderWithNotes();
+  generate.mockReturnValue(new Promise(jest.fn()));
+
+  await pressButton('Generate cards');
+  await pressButton('Cancel');
+  await advanceTime(0);
+
+  expect(screen.getByText('Writing your cards…')).toBeOnTheScreen();
 });
 
 test('opens the network gate once leaving a generation is confirmed', async () => {

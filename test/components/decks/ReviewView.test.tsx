@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { selectDeckCards } from '@/services/decks/deck-selectors';
-import { DURATIONS_MS } from '@/theme/metrics';
 
+import { skipDoubleTapTimeout } from '../../support/double-tap';
 import { pressButton } from '../../support/press-button';
 import { buildRecord } from '../../support/record-builders';
 import { renderApp } from '../../support/render-app';
@@ -12,8 +12,9 @@ const CARDS = ['Osmosis', 'Diffusion'].map((front) => buildRecord('cards', { dec
 const RECORDS = { decks: [DECK], cards: CARDS };
 
 async function rateShownCard(ratingLabel: string) {
+  await skipDoubleTapTimeout();
   await pressButton('Show answer');
-  await act(() => jest.advanceTimersByTimeAsync(DURATIONS_MS.slow));
+  await skipDoubleTapTimeout();
   fireEvent.press(await screen.findByText(ratingLabel));
 }
 
@@ -39,6 +40,7 @@ test('skips a card that is deleted while it is shown', async () => {
 
 test('does not rate the card on a double tap of Show answer', async () => {
   const { services } = await renderApp('/student/decks/review', { records: RECORDS });
+  await skipDoubleTapTimeout();
 
   await pressButton('Show answer');
   fireEvent.press(screen.getByText('Good'));

@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { zQuizAttempt } from '@/services/api/generated/zod.gen';
 import { selectQuizAttempts } from '@/services/quiz/attempt-selectors';
 
+import { skipDoubleTapTimeout } from '../../support/double-tap';
 import { pressButton } from '../../support/press-button';
 import { buildRecord } from '../../support/record-builders';
 import { renderApp } from '../../support/render-app';
@@ -15,8 +16,14 @@ async function startQuiz() {
   return app;
 }
 
+async function chooseOption(optionText: string) {
+  const option = await screen.findByText(optionText);
+  await skipDoubleTapTimeout();
+  fireEvent.press(option);
+}
+
 async function answerQuestion(optionText: string, buttonName = 'Next question') {
-  fireEvent.press(await screen.findByText(optionText));
+  await chooseOption(optionText);
   await pressButton(buttonName);
 }
 
@@ -61,10 +68,19 @@ test('keeps the notes when an unfinished quiz is closed', async () => {
 test('does not change an answer after its feedback', async () => {
   await startQuiz();
 
-  fireEvent.press(await screen.findByText('First distractor'));
-  fireEvent.press(screen.getByText('Right option'));
+  await chooseOption('First distractor');
+  await chooseOption('Right option');
 
   expect(screen.getByText(/^Not quite/)).toBeOnTheScreen();
+});
+
+test('does not answer the next question on a double tap of Next question', async () => {
+  await startQuiz();
+
+  await answerQuestion('Right option');
+  fireEvent.press(screen.getByText('First distractor'));
+
+  expect(screen.queryAllByText(/^Not quite/).length).toBe(0);
 });
 
 test('refuses a deck with fewer than five cards', async () => {
