@@ -27,9 +27,8 @@ export function CardSheet({ card, onSave, onDelete, onClose }: Props): ReactElem
 
   function saveAndReset(text: CardText): void {
     onSave(text);
-    // `reset` unregisters the input refs that `setFocus` needs.
+    reset(undefined, { keepFieldsRef: true });
     setFocus('front');
-    reset();
   }
 
   return (

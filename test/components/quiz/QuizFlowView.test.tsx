@@ -27,14 +27,18 @@ async function answerQuestion(optionText: string, buttonName = 'Next question') 
   await pressButton(buttonName);
 }
 
-test('saves the score and lists the mistake', async () => {
-  const { services } = await startQuiz();
-
+async function finishQuizWithOneMistake() {
   await answerQuestion('First distractor');
   await answerQuestion('Right option');
   await answerQuestion('Right option');
   await answerQuestion('Right option');
   await answerQuestion('Right option', 'See result');
+}
+
+test('saves the score and lists the mistake', async () => {
+  const { services } = await startQuiz();
+
+  await finishQuizWithOneMistake();
 
   expect(await screen.findByText('4 of 5 correct')).toBeOnTheScreen();
   expect(screen.getByText('First distractor')).toBeOnTheScreen();
@@ -45,11 +49,7 @@ test('saves the score and lists the mistake', async () => {
 
 test('leaves a saved result without a confirmation', async () => {
   const { getPathname } = await startQuiz();
-  await answerQuestion('Right option');
-  await answerQuestion('Right option');
-  await answerQuestion('Right option');
-  await answerQuestion('Right option');
-  await answerQuestion('Right option', 'See result');
+  await finishQuizWithOneMistake();
 
   await pressButton('Back');
 
