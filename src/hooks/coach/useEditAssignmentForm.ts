@@ -11,8 +11,7 @@ import type { StudyCatalog } from '@/lib/study-catalog';
 import { assignTasks, editAssignedTask } from '@/services/api/generated/sdk.gen';
 import type { CoachTaskFields } from '@/services/api/generated/types.gen';
 import { invalidateCoachQueries, readCoachResponse } from '@/services/coach/coach-requests';
-import { toCoachTaskFields } from '@/services/coach/task-fields';
-import { toTaskParams } from '@/services/coach/task-requests';
+import { toCoachTaskFields, toTaskParams } from '@/services/coach/task-fields';
 import type { TaskValues } from '@/services/tasks/task-schema';
 
 import { useLinkedStudent } from './useLinkedStudent';

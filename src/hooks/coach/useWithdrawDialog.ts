@@ -5,9 +5,10 @@ import { useServices } from '@/hooks/useServices';
 import { useTranslator } from '@/hooks/useTranslator';
 import { countDoneTasks, type Assignment } from '@/lib/coach/assignments';
 import { getErrorMessageKey } from '@/services/api/error-messages';
+import { withdrawAssignedTasks } from '@/services/api/generated/sdk.gen';
 import type { CoachTask } from '@/services/api/generated/types.gen';
-import { invalidateCoachQueries } from '@/services/coach/coach-requests';
-import { withdrawTasks } from '@/services/coach/task-requests';
+import { invalidateCoachQueries, readCoachResponse } from '@/services/coach/coach-requests';
+import { toTaskParams } from '@/services/coach/task-fields';
 
 /** `confirmWithdrawal` asks first. If only some recipients are done, it also offers to keep their tasks. */
 export function useWithdrawDialog(
@@ -18,9 +19,13 @@ export function useWithdrawDialog(
   const { t } = useTranslator();
   const { showDialog, showToast } = useOverlays();
   const { mutate, isPending } = useMutation({
-    mutationFn: (tasks: readonly CoachTask[]) => withdrawTasks(services, tasks),
+    mutationFn: (tasks: readonly CoachTask[]) => {
+      const body = { recipients: tasks.map(toTaskParams) };
+      return readCoachResponse(services, withdrawAssignedTasks({ client: services.client, body }));
+    },
     onSuccess: () => showToast({ message: t('coach.tasks.withdrawn') }),
-    onError: (error) => showToast({ message: t(getErrorMessageKey(error)), tone: 'danger' }),
+    onError: (error) =>
+      showToast({ message: t(getErrorMessageKey(error, { not_found: 'coach.tasks.missing' })), tone: 'danger' }),
     onSettled: () => invalidateCoachQueries(services),
   });
 

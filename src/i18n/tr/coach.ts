@@ -127,7 +127,7 @@ export const coach: Translation<typeof english> = {
       other: 'Öğrenciler bu görevi artık görmez. Çözdükleri sorular silinmez.',
     },
     withdrawConfirm: { one: 'Görevi geri çek', other: '%{count} öğrenciden geri çek' },
-    withdrawUnfinished: 'Yalnızca bitirmeyen %{count} kişiden',
+    withdrawUnfinished: 'Bitirmeyen %{count} kişiden',
     withdrawn: 'Görev geri çekildi',
     missing: 'Bu görev geri çekilmiş veya öğrenci artık listenizde değil.',
     noStudents: {

@@ -1,5 +1,5 @@
 import { findCatalogItem, type StudyCatalog } from '@/lib/study-catalog';
-import type { CatalogReference, CoachTaskFields } from '@/services/api/generated/types.gen';
+import type { CatalogReference, CoachTask, CoachTaskFields } from '@/services/api/generated/types.gen';
 import type { TaskValues } from '@/services/tasks/task-schema';
 
 function toReference(item: CatalogReference | undefined): CatalogReference | null {
@@ -10,4 +10,8 @@ function toReference(item: CatalogReference | undefined): CatalogReference | nul
 export function toCoachTaskFields({ target, ...fields }: TaskValues, catalog: StudyCatalog): CoachTaskFields {
   const item = target && findCatalogItem(catalog, target);
   return { ...fields, subject: toReference(item?.subject), topic: toReference(item?.topic) };
+}
+
+export function toTaskParams({ studentId, id }: CoachTask): { studentId: string; taskId: string } {
+  return { studentId, taskId: id };
 }
