@@ -6,7 +6,7 @@ import type { AnyRecord } from '@/services/storage/table';
 
 import { selectUnsyncedRows } from './upload-queue';
 
-export const SYNC_QUERY_KEY = ['sync'] as const;
+const SYNC_QUERY_KEY = ['sync'] as const;
 
 const SYNC_INTERVAL_MS = 30_000;
 const CHANGE_DEBOUNCE_MS = 1000;

@@ -28,12 +28,10 @@ export const taskFieldsSchema = z
 
 const recipientListSchema = createListSchema(taskParamsSchema, 1, MAX_STUDENTS_PER_COACH);
 
-export const taskWithdrawalSchema = z
-  .object({ recipients: recipientListSchema })
-  .meta({
-    id: 'TaskWithdrawal',
-    description: "Skips unlinked students, and tasks that are withdrawn or not the coach's own.",
-  });
+export const taskWithdrawalSchema = z.object({ recipients: recipientListSchema }).meta({
+  id: 'TaskWithdrawal',
+  description: "Skips unlinked students, and tasks that are withdrawn or not the coach's own.",
+});
 
 export const taskAssignmentSchema = z
   .object({ ...taskFieldsSchema.shape, recipients: recipientListSchema })
