@@ -1,5 +1,5 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -22,7 +22,11 @@ import type { EndedBlock } from '@/services/timer/timer-selectors';
 import { BlockLogHeader } from './BlockLogHeader';
 import { OvertimeBanner } from './OvertimeBanner';
 
-type Props = EndedBlock;
+type Props = EndedBlock & {
+  /** Called once the form has unsaved input. Its identity must be stable. */
+  onEdit: (block: EndedBlock) => void;
+  onClose: () => void;
+};
 
 function formatTitle(t: Translate, session: FocusSession): string {
   const count = getMinutes(session);
@@ -31,14 +35,18 @@ function formatTitle(t: Translate, session: FocusSession): string {
 }
 
 /** Asks for the questions of a block whose minutes are already stored. */
-export function BlockLogSheet({ session, reason }: Props): ReactElement {
+export function BlockLogSheet({ session, reason, onEdit, onClose }: Props): ReactElement {
   const { t } = useTranslator();
   const settings = useProfile();
   const { pendingBreak } = useTimerState();
   const overtimeMinutes = useOvertimeMinutes(session);
-  const { control, isDirty, isEmpty, submitForm, dismissForm } = useBlockLogForm(session);
+  const { control, isDirty, isEmpty, submitForm, dismissForm } = useBlockLogForm(session, onClose);
   const [isNoteVisible, setIsNoteVisible] = useState(false);
   const title = formatTitle(t, session);
+
+  useEffect(() => {
+    if (isDirty) onEdit({ session, reason });
+  }, [isDirty, onEdit, session, reason]);
 
   const isBreakOver =
     pendingBreak !== null && overtimeMinutes * millisecondsInMinute >= getPhaseDurationMs(pendingBreak, settings);

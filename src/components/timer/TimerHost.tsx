@@ -2,11 +2,10 @@ import { usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { ThemeContext } from '@/context/appearance-context';
+import { useLoggedBlock } from '@/hooks/timer/useLoggedBlock';
 import { usePhaseEndFeedback } from '@/hooks/timer/usePhaseEndFeedback';
 import { useTimerState } from '@/hooks/timer/useTimerState';
-import { useAccountState } from '@/hooks/useAccountState';
 import { useTheme } from '@/hooks/useTheme';
-import { selectEndedBlock } from '@/services/timer/timer-selectors';
 import { THEMES } from '@/theme/themes';
 
 import { BlockLogSheet } from './BlockLogSheet';
@@ -15,7 +14,7 @@ import { KeepAwake } from './KeepAwake';
 
 /** What the timer shows and plays above every student screen. Mount it once. */
 export function TimerHost(): ReactElement {
-  const endedBlock = useAccountState(selectEndedBlock);
+  const { block, setEditedBlock } = useLoggedBlock();
   const { phase, idleSinceMs } = useTimerState();
   const theme = useTheme();
   const pathname = usePathname();
@@ -29,7 +28,14 @@ export function TimerHost(): ReactElement {
     <>
       {shouldKeepAwake && <KeepAwake />}
       <ThemeContext value={isDeskMode ? THEMES.neon : theme}>
-        {endedBlock && <BlockLogSheet key={endedBlock.session.id} {...endedBlock} />}
+        {block && (
+          <BlockLogSheet
+            key={block.session.id}
+            {...block}
+            onEdit={setEditedBlock}
+            onClose={() => setEditedBlock(null)}
+          />
+        )}
       </ThemeContext>
       <GoalCelebration />
     </>

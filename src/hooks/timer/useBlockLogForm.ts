@@ -33,7 +33,7 @@ type BlockLogForm = {
   dismissForm: () => void;
 };
 
-export function useBlockLogForm(session: FocusSession): BlockLogForm {
+export function useBlockLogForm(session: FocusSession, onClose: () => void): BlockLogForm {
   const services = useServices();
   const { t } = useTranslator();
   const { showToast } = useOverlays();
@@ -54,10 +54,14 @@ export function useBlockLogForm(session: FocusSession): BlockLogForm {
       void handleSubmit(({ counts, note }) => {
         if (note !== '') services.records.updateRecord('focusSessions', session.id, { note });
         submitBlockLog(services, session, counts);
+        onClose();
         if (nextPhase === 'break') dispatchTimerCommand(services, { type: 'startBreak' });
         if (nextPhase === 'block') startBlock();
         if (counts.solved > 0) showToast({ message: t('timer.log.questionsSaved', { count: counts.solved }) });
       })(),
-    dismissForm: () => dispatchTimerCommand(services, { type: 'closeLog', sessionId: session.id }),
+    dismissForm: () => {
+      dispatchTimerCommand(services, { type: 'closeLog', sessionId: session.id });
+      onClose();
+    },
   };
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { startFocusBlock } from '@/services/timer/timer-actions';
 import { selectActivePhase } from '@/services/timer/timer-selectors';
@@ -66,6 +66,36 @@ test('saves a note with the session', async () => {
   await pressButton('Just save');
 
   expect(getStoredSessions(services)).toMatchObject([{ note: 'Chain rule', workSeconds: 1500 }]);
+});
+
+describe('when an auto-started block ends while the sheet has unsaved input', () => {
+  async function renderEditedSheet() {
+    const { services } = await renderSheet(25, { autoStartBreak: true, autoStartWork: true });
+    await pressButton('Add note');
+    fireEvent.changeText(await screen.findByPlaceholderText('What did you work on?'), 'Chain rule');
+    await act(async () => advanceMinutes(services, 5));
+    await act(async () => advanceMinutes(services, 25));
+    return services;
+  }
+
+  test('saves the input to the earlier session', async () => {
+    const services = await renderEditedSheet();
+
+    await pressButton('Save');
+
+    expect(getStoredSessions(services)).toMatchObject([
+      { endedAt: getIsoTimestamp('10:25'), note: 'Chain rule' },
+      { endedAt: getIsoTimestamp('10:55'), note: '' },
+    ]);
+  });
+
+  test("opens the later block's sheet after the save", async () => {
+    await renderEditedSheet();
+
+    await pressButton('Save');
+
+    expect(await screen.findByRole('button', { name: 'No questions this time' })).toBeOnTheScreen();
+  });
 });
 
 test('shows the daily total from the second session on', async () => {
