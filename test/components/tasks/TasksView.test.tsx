@@ -89,3 +89,13 @@ test('undoing a reopening restores the original completion time', async () => {
 
   expect(selectTask(services.store.getState(), TASK.id)?.doneAt).toBe(doneAt);
 });
+
+test('an edit survives a deletion of the task while its form is open', async () => {
+  const { services } = await renderApp(`/student/tasks?taskId=${TASK.id}`, { records });
+  fireEvent.changeText(await screen.findByLabelText('Task'), 'Product rule');
+  await act(async () => services.records.deleteRecords('tasks', [TASK.id]));
+
+  await pressButton('Save');
+
+  expect(selectTask(services.store.getState(), TASK.id)?.title).toBe('Product rule');
+});
