@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { selectTopicsBySubjectId } from '@/services/storage/record-selectors';
+import { selectSubjects, selectTopicsBySubjectId } from '@/services/storage/record-selectors';
 import { selectActivePhase } from '@/services/timer/timer-selectors';
 
+import { pressButton } from '../../support/press-button';
 import { buildRecord, TEST_SUBJECT } from '../../support/record-builders';
 import { renderApp } from '../../support/render-app';
 import type { TestServices } from '../../support/test-services';
@@ -110,11 +111,33 @@ test('deleting a topic keeps its questions in the subject’s total', async () =
   expect(screen.getByLabelText('Questions: 50')).toBeOnTheScreen();
 });
 
-test('says so when the open subject is deleted', async () => {
+test('shows a message when the open subject is deleted', async () => {
   const { services } = await renderSubject();
   await screen.findByText('Limits');
 
   act(() => services.records.deleteRecords('subjects', [TEST_SUBJECT.id]));
 
   expect(await screen.findByText('This subject was deleted')).toBeOnTheScreen();
+});
+
+test('renames the subject', async () => {
+  const { services } = await renderSubject();
+  await pressButton('More options');
+  await pressButton('Edit subject');
+  fireEvent.changeText(await screen.findByLabelText('Subject name'), 'Calculus');
+
+  await pressButton('Save');
+
+  expect(selectSubjects(services.store.getState())).toMatchObject([{ id: TEST_SUBJECT.id, name: 'Calculus' }]);
+});
+
+test('deletes the subject after a dialog that names what is kept', async () => {
+  const { services } = await renderSubject();
+  await pressButton('More options');
+  await pressButton('Delete subject');
+  await screen.findByText(/Your minutes, questions and streak stay/);
+
+  await pressButton('Delete');
+
+  expect(selectSubjects(services.store.getState())).toEqual([]);
 });

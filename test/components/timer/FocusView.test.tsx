@@ -9,7 +9,7 @@ import { pressButton } from '../../support/press-button';
 import { TEST_SUBJECT } from '../../support/record-builders';
 import { renderApp } from '../../support/render-app';
 import { getInstantMs, HOUR_MS, MINUTE_MS } from '../../support/test-time';
-import { getStoredEntries, startTestBlock } from '../../support/timer-fixtures';
+import { advanceMinutes, getStoredEntries, getStoredSessions, startTestBlock } from '../../support/timer-fixtures';
 
 const ACCOUNT = { records: { subjects: [TEST_SUBJECT] } };
 
@@ -144,4 +144,19 @@ test('desk mode shows the countdown and counts answers', async () => {
 
   expect(screen.getByRole('timer', { name: '25 min left' })).toBeOnTheScreen();
   expect(screen.getByText('1 question this block')).toBeOnTheScreen();
+});
+
+test.each([
+  { action: 'Stop and save', expectedSessions: [{ workSeconds: 600 }] },
+  { action: 'Discard block', expectedSessions: [] },
+])('"$action" in the stop dialog ends the block with $expectedSessions', async ({ action, expectedSessions }) => {
+  const services = await startTestBlock();
+  advanceMinutes(services, 10);
+  await renderApp('/student/focus', { services });
+  await pressButton('Stop');
+
+  await pressButton(action);
+
+  expect(selectActivePhase(services.store.getState())).toBeNull();
+  expect(getStoredSessions(services)).toMatchObject(expectedSessions);
 });

@@ -3,6 +3,10 @@ import { AxiosError, getAdapter } from 'axios';
 import { createServices } from '@/services/create-services';
 
 import { createFakeAdapters } from '../../support/fake-adapters';
+import { TEST_START_MS } from '../../support/test-time';
+
+/** Device clocks run from `TEST_START_MS`, as the server's does, so the real date adds no skew. */
+const TEST_CLOCK_OFFSET_MS = TEST_START_MS - Date.now();
 
 /** The app's real services on a network that can drop messages and a process that can stop between two writes. */
 export class SimulatedDevice {
@@ -35,7 +39,7 @@ export class SimulatedDevice {
       return response;
     };
 
-    const clock = { getNowMs: () => Date.now() + this.clockSkewMs };
+    const clock = { getNowMs: () => Date.now() + TEST_CLOCK_OFFSET_MS + this.clockSkewMs };
     this.process = process;
     this.services = createServices({ ...this.adapters, clock, storage: { ...storage, setItem } }, this.apiUrl);
     this.services.client.setConfig({ adapter: sendRequest });
