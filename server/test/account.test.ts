@@ -10,7 +10,7 @@ import { startTestApi } from './support/test-api.js';
 
 const api = await startTestApi();
 
-test('deletion leaves no trace of the account in any table', async () => {
+test('deletion leaves no reference to the account in any table', async () => {
   const { user } = await signInWithRecords(api);
   await api.http.post('/auth/request').send({ email: user.email, language: 'en' });
   const tablesBefore = await findTablesContaining(api.database, [user.accountId, user.email]);

@@ -46,7 +46,7 @@ test('two sessions of 90 seconds make 3 minutes', async () => {
   expect(await getReport(user)).toMatchObject({ days: [{ date: TODAY, minutes: 3, goalMet: false }] });
 });
 
-test("a mock exam's questions count once toward its day", async () => {
+test("a day's total includes a mock exam's questions once", async () => {
   const { user } = await signInWithStudyDays([0]);
 
   await user.sync({ mockExams: [buildRecord('mockExams')] });

@@ -65,7 +65,7 @@ test.each([
   expect(response.status).toBe(expectedStatus);
 });
 
-test('the request limit of one account leaves other accounts alone', async () => {
+test('the request limit of one account does not affect other accounts', async () => {
   const limitedUser = await api.signIn();
   const otherUser = await api.signIn();
   await exhaustLimit('requestsPerAccount', limitedUser.accountId);

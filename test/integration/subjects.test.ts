@@ -53,7 +53,7 @@ test('a later import on another device does not overwrite a rename', async () =>
   expect(selectRecord(tablet.store.getState(), 'subjects', READING_ID)?.name).toBe('Novels');
 });
 
-test('importing a deleted subject again beats its synced deletion', async () => {
+test('importing a deleted subject again overrides its synced deletion', async () => {
   const { phone, tablet } = await connectTwoDevices();
   importStarterSubjects(phone, GENERAL_SUBJECTS, 'en');
   phone.records.deleteRecords('subjects', [READING_ID]);

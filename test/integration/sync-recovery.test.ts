@@ -52,7 +52,7 @@ async function rotateEpoch() {
   });
 }
 
-test('recovers unaided and stores the record once when the API stops during a sync', async () => {
+test('retries and stores the record once when the API stops during a sync', async () => {
   const account = await createServerAccount(server);
   const device = await connectDevice(server, account);
   const proxy = await startInterruptingProxy();

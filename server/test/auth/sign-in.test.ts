@@ -141,7 +141,7 @@ test('a new code works after the old one was voided', async () => {
   expect(response.status).toBe(200);
 });
 
-test('the stored hash of a code is useless without the secret', async () => {
+test('the stored hash of a code depends on the secret', async () => {
   const email = createEmailAddress();
   const code = await requestCode(email);
   const http = supertest(await api.startInstance({ authSecret: 'another secret' }));

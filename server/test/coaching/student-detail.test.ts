@@ -79,7 +79,7 @@ test('activities are summed by date, subject and topic within the range', async 
   ]);
 });
 
-test('an entry that moves to another subject takes its totals along', async () => {
+test('changing the subject of an entry moves its totals', async () => {
   const { coach, student, records, path } = await linkStudentWithRecords();
   const subject = buildRecord('subjects');
   const movedEntry = { ...records.questionEntries[0], subjectId: subject.id, topicId: null, updatedAt: AFTER_CREATION };

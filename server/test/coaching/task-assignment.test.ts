@@ -41,7 +41,7 @@ test('the student receives an assigned task, a notification and a push', async (
   });
 });
 
-test('a retried assignment to two students keeps one task each and notifies nobody again', async () => {
+test('a retried assignment to two students duplicates no task or notification', async () => {
   const { coach, student } = await signInLinkedPair(api);
   const otherStudent = await signInStudent(api);
   await linkUsers(coach, otherStudent);
@@ -80,7 +80,7 @@ test("one assignment reaches each student's next sync with that student's own to
   ]);
 });
 
-test('an assignment that includes an unlinked student reaches nobody', async () => {
+test('an assignment that includes an unlinked student creates no task', async () => {
   const { coach, student } = await signInLinkedPair(api);
 
   await coach.http

@@ -113,7 +113,7 @@ test('unlinking keeps only the notification of the link itself', async () => {
   expect(await pullLiveRecords(coach, 'notifications')).toEqual([]);
 });
 
-test("unlinking leaves another coach's task and thread alone", async () => {
+test("unlinking does not change another coach's task or thread", async () => {
   const { student, linkId } = await signInLinkedPair(api);
   const otherCoach = await signInCoach(api);
   await postThreadMessage(otherCoach, await linkUsers(otherCoach, student));

@@ -42,7 +42,7 @@ test.each([
   ['the stats update', 'insert into "daily_stats"'],
   ['the commit', 'commit'],
   ["the commit's acknowledgement", 'COMMIT'],
-])('after an outage at %s, a retry loses and doubles nothing', async (_description, outageTrigger) => {
+])('after an outage at %s, a retry loses and duplicates no record', async (_description, outageTrigger) => {
   const { client, records } = await pushDuringOutage(outageTrigger);
 
   await client.sync(records);

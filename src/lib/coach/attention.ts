@@ -22,7 +22,7 @@ function checkInactivity({ lastSessionEndedAt }: StudentOverview, nowMs: number)
   return dayCount >= INACTIVE_DAY_THRESHOLD ? { kind: 'inactive', dayCount } : null;
 }
 
-/** Compares rolling weeks: calendar weeks would flag every steady student from Monday to Wednesday. */
+/** Compares rolling weeks: early in a calendar week, constant study is under half of the previous week's total. */
 function checkMinutesDrop({ recentDays }: StudentOverview): AttentionReason | null {
   const previousMinutes = sumDayMinutes(recentDays.slice(0, -DAYS_PER_WEEK));
   const minutes = sumDayMinutes(recentDays.slice(-DAYS_PER_WEEK));

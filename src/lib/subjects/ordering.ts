@@ -12,7 +12,7 @@ export function getNextOrder(items: readonly OrderedItem[]): number {
 
 /**
  * Moves the item `id` of `sortedItems` to `targetIndex` and returns the new `order` of the items that must change.
- * An unchanged item is left out, because writing it would beat an edit from another device.
+ * An unchanged item is left out, because writing it would overwrite an edit from another device.
  */
 export function getReorderPatches(sortedItems: readonly OrderedItem[], id: string, targetIndex: number): OrderedItem[] {
   const movedItem = sortedItems.find((item) => item.id === id);

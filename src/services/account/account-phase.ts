@@ -6,7 +6,7 @@ import { SYNC_CHECKPOINT } from '@/services/sync/sync-checkpoint';
 
 export type AccountPhase = 'signedOut' | 'firstSync' | 'setup' | Role;
 
-/** A new device finishes its first pull before any screen can write, so defaults never overwrite stored data. */
+/** A new device finishes its first pull before any screen can write, or its defaults would replace the server's records. */
 export function selectAccountPhase(state: AccountState): AccountPhase {
   if (state.accountId === null) return 'signedOut';
   if (readLocalValue(state.values, SYNC_CHECKPOINT).lastSyncAtMs === null) return 'firstSync';

@@ -92,7 +92,7 @@ export class RecordWriter {
     return findRow<AnyRecord>(this.store.getState().tables[collection], id);
   }
 
-  /** `updatedAt` always passes the previous version's, so an edit beats what it replaces even on a slow clock. */
+  /** `updatedAt` always exceeds the previous version's, so an edit supersedes that version even on a slow clock. */
   private stampRow(collection: CollectionName, id: string, fields: object): Row {
     const previousRow = this.findStoredRow(collection, id);
     const earliestMs = previousRow ? Date.parse(previousRow.record.updatedAt) + 1 : 0;

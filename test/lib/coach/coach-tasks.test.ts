@@ -22,7 +22,7 @@ test('the catalog comes from a recipient with a session and the most common exam
   expect(chooseCatalogOwner(recipients)?.displayName).toBe('Elif');
 });
 
-test('the catalog comes from the first recipient when nobody has a session', () => {
+test('the catalog comes from the first recipient when no recipient has a session', () => {
   const student = buildOverview({ lastSessionEndedAt: null });
 
   expect(chooseCatalogOwner([student])).toBe(student);

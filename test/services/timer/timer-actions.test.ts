@@ -149,7 +149,7 @@ describe('the cycle', () => {
     expect(getActivePhase(services)).toMatchObject({ kind: 'longBreak', endsAtMs: getInstantMs('11:10') });
   });
 
-  test('stops after a long break whose sheet nobody answered', async () => {
+  test('stops after a long break while the last sheet is unanswered', async () => {
     const services = await startTestBlock('10:00', AUTOMATIC_CYCLE);
 
     advanceMinutes(services, 30);

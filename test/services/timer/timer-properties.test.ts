@@ -99,7 +99,7 @@ function isSessionValid(session: FocusSession) {
   return zFocusSession.safeParse(session).success && spanMs >= session.workSeconds * 1000;
 }
 
-test('never invents, loses or repeats time across actions, restarts and clock jumps', async () => {
+test('session lengths equal the reference model across actions, restarts and clock jumps', async () => {
   const stepsArbitrary = fc.array(stepArbitrary, { minLength: 10, maxLength: 60, size: 'max' });
 
   await fc.assert(

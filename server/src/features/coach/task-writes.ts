@@ -87,7 +87,7 @@ async function createTasks(
   await pushEvents(context, transaction, events);
 }
 
-/** Assigns to every recipient or to none. A retry updates the stored tasks and notifies nobody again. */
+/** Assigns to every recipient or to none. A retry updates the stored tasks and sends no second notification. */
 export function assignTasks(context: AppContext, coachId: string, assignment: TaskAssignment): Promise<CoachTask[]> {
   const { recipients } = assignment;
   return runTransaction(context.database, async (transaction) => {

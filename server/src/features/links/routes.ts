@@ -64,7 +64,7 @@ export const linkRoutes = [
       method: 'delete',
       path: '/links/{linkId}',
       operationId: 'removeLink',
-      summary: "Unlink from either side: the thread is deleted and the coach's tasks become the student's own",
+      summary: "Unlink from either side: the thread is deleted and the coach's tasks transfer to the student",
       params: linkParamsSchema,
       errors: ['not_found'],
     },
