@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 /** Messages from Chromium, or from a library about its own browser support. */
 const EXTERNAL_MESSAGES = [
   /^Failed to load resource: /,
+  /^Blocked call to navigator\.vibrate /,
   /^\[expo-notifications\] Listening to push token changes is not yet fully supported on web/,
   /^\[Reanimated\] Reduced motion setting is enabled/,
   /could not find scrollable ref/,
