@@ -85,10 +85,15 @@ export function selectStudyHistory(state: AccountState): StudyHistory {
   return { totalsByDate: selectTotalsByDate(state), goalHistory: selectGoalHistory(state) };
 }
 
-const getDateRange = memoizeByIdentity((activities: readonly StudyActivity[]) => {
+const getDatedActivities = memoizeByIdentity((partition: ActivityPartition) => {
+  const activities = listActivities(partition);
   const dates = activities.map((activity) => activity.date).sort();
-  return { firstDate: dates[0] ?? '', lastDate: dates.at(-1) ?? '' };
+  return { activities, firstDate: dates[0] ?? '', lastDate: dates.at(-1) ?? '' };
 });
+
+const listDatedActivities = memoizeByIdentity((table: Readonly<Record<string, ActivityPartition>>) =>
+  Object.values(table).map(getDatedActivities),
+);
 
 /** Returns a new array of the activities from `startDate` to `endDate`, reading only the partitions that overlap. */
 export function selectActivitiesBetween(
@@ -96,11 +101,9 @@ export function selectActivitiesBetween(
   startDate: LocalDate,
   endDate: LocalDate,
 ): StudyActivity[] {
-  return ACTIVITY_COLLECTIONS.flatMap((collection) => Object.values<ActivityPartition>(state.tables[collection]))
-    .map(listActivities)
-    .filter((activities) => {
-      const { firstDate, lastDate } = getDateRange(activities);
-      return firstDate <= endDate && lastDate >= startDate;
-    })
-    .flatMap((activities) => activities.filter(({ date }) => date >= startDate && date <= endDate));
+  return ACTIVITY_COLLECTIONS.flatMap((collection) =>
+    listDatedActivities(state.tables[collection]).filter(
+      ({ firstDate, lastDate }) => lastDate >= startDate && firstDate <= endDate,
+    ),
+  ).flatMap(({ activities }) => activities.filter(({ date }) => date >= startDate && date <= endDate));
 }
