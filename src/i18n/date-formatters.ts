@@ -39,7 +39,7 @@ export function createDateFormatters(
   const dateFormats: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
   const hourCycleOption = uses24HourClock === null ? {} : ({ hourCycle: uses24HourClock ? 'h23' : 'h12' } as const);
   const timeFormat = new Intl.DateTimeFormat(deviceLocale, {
-    hour: 'numeric',
+    hour: uses24HourClock ? '2-digit' : 'numeric',
     minute: '2-digit',
     timeZone: 'UTC',
     ...hourCycleOption,

@@ -49,3 +49,7 @@ test('formats dates in the device locale, not the app language', () => {
 test('follows the 24-hour setting of the device', () => {
   expect(getTranslator('en', 'en-US', true).formatTime(Date.parse('2027-01-08T15:55:00+03:00'))).toBe('15:55');
 });
+
+test('pads the hour on a 24-hour clock', () => {
+  expect(getTranslator('tr', 'tr-TR', true).formatTime(Date.parse('2027-01-08T08:05:00+03:00'))).toBe('08:05');
+});

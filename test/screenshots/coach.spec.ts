@@ -58,7 +58,7 @@ test('assigned tasks', async ({ t, getSeededAccount, openDevice, captureScreen }
   await expect(page.getByRole('button', { name: t('coach.assign.action') })).toBeVisible();
   await captureScreen('coach-tasks');
   await clickButton(page, t('coach.assign.action'));
-  await clickButton(page, t('coach.attention.filter', { count: 3 }));
+  await clickButton(page, `${t('coach.attention.title')} (3)`);
   await captureScreen('coach-recipients');
   await clickButton(page, t('coach.recipients.continue', { count: 3 }));
   await expect(page.getByText(t('coach.assign.submitAndContinue'))).toBeVisible();

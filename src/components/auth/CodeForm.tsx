@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FieldError } from '@/components/ui/FieldError';
 import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
 import { useRequestCode } from '@/hooks/auth/useRequestCode';
 import { useResendCooldown } from '@/hooks/auth/useResendCooldown';
 import { useVerifyCode } from '@/hooks/auth/useVerifyCode';
@@ -70,14 +71,19 @@ export function CodeForm({ email }: Props): ReactElement {
           isCompact
           onPress={async () => changeCode(extractSignInCode(await getStringAsync()) || code)}
         />
-        <Button
-          label={remainingSeconds > 0 ? t('auth.code.resendIn', { count: remainingSeconds }) : t('auth.code.resend')}
-          variant="link"
-          isCompact
-          isDisabled={remainingSeconds > 0}
-          isLoading={codeRequest.isPending}
-          onPress={resendCode}
-        />
+        {remainingSeconds > 0 ? (
+          <Text variant="caption" color="textSubdued">
+            {t('auth.code.resendIn', { count: remainingSeconds })}
+          </Text>
+        ) : (
+          <Button
+            label={t('auth.code.resend')}
+            variant="link"
+            isCompact
+            isLoading={codeRequest.isPending}
+            onPress={resendCode}
+          />
+        )}
       </Row>
     </Card>
   );

@@ -40,7 +40,7 @@ export function RecipientSheet({ selectedIds, onChange, onClose }: Props): React
         <Chip label={t('coach.recipients.selectAll')} onPress={() => addStudents(visibleStudents)} />
         {flaggedStudents.length > 0 && (
           <Chip
-            label={t('coach.attention.filter', { count: flaggedStudents.length })}
+            label={`${t('coach.attention.title')} (${flaggedStudents.length})`}
             icon="alert-circle"
             iconColor="danger"
             onPress={() => addStudents(flaggedStudents)}

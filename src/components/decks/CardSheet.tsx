@@ -37,8 +37,20 @@ export function CardSheet({ card, onSave, onDelete, onClose }: Props): ReactElem
       hasUnsavedChanges={formState.isDirty}
       onClose={onClose}
     >
-      <FormTextField control={control} name="front" label={t('decks.card.front')} multiline />
-      <FormTextField control={control} name="back" label={t('decks.card.back')} multiline />
+      <FormTextField
+        control={control}
+        name="front"
+        label={t('decks.card.front')}
+        placeholder={t('decks.card.frontPlaceholder')}
+        multiline
+      />
+      <FormTextField
+        control={control}
+        name="back"
+        label={t('decks.card.back')}
+        placeholder={t('decks.card.backPlaceholder')}
+        multiline
+      />
       <SaveButtonRow onSave={handleSubmit(saveAndClose)} onDelete={onDelete} deleteLabel={t('decks.card.delete')} />
       {!card && <Button label={t('decks.card.saveAndAdd')} variant="secondary" onPress={handleSubmit(saveAndReset)} />}
     </Sheet>

@@ -17,7 +17,13 @@ export function DeckFormFields({ control }: Props): ReactElement {
   } = useController({ control, name: 'target' });
   return (
     <>
-      <FormTextField control={control} name="title" label={t('decks.form.title')} returnKeyType="done" />
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('decks.form.title')}
+        placeholder={t('decks.form.titlePlaceholder')}
+        returnKeyType="done"
+      />
       <TargetField
         value={value}
         onChange={onChange}

@@ -4,6 +4,7 @@ import { useController } from 'react-hook-form';
 import { BareTextInput } from '@/components/ui/BareTextInput';
 import type { ExamForm } from '@/hooks/mock-exams/useExamForm';
 import { createStylesHook } from '@/hooks/useStyles';
+import { useTheme } from '@/hooks/useTheme';
 import type { TestInput } from '@/services/mock-exams/exam-schema';
 import { RADII } from '@/theme/metrics';
 import { TEXT_STYLES } from '@/theme/typography';
@@ -20,6 +21,7 @@ type Props = {
 };
 
 export function AnswerCountInput({ control, sectionKey, outcome, label, onNext }: Props): ReactElement {
+  const { colors } = useTheme();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const {
@@ -37,6 +39,8 @@ export function AnswerCountInput({ control, sectionKey, outcome, label, onNext }
       ref={ref}
       aria-label={label}
       value={value}
+      placeholder={isFocused ? undefined : '–'}
+      placeholderTextColor={colors.outline}
       onChangeText={onChange}
       onFocus={() => setIsFocused(true)}
       onBlur={() => setIsFocused(false)}

@@ -24,7 +24,7 @@ export function ScoreHero({ attempt }: Props): ReactElement {
   return (
     <HeroCard style={styles.hero}>
       <Row gap={SPACE.lg}>
-        <ProgressRing progress={score / items.length} size={124} strokeWidth={12} gradient={gradients.streak}>
+        <ProgressRing isOnHero progress={score / items.length} size={124} strokeWidth={12} gradient={gradients.streak}>
           <Text variant="title" color="onHero" maxFontSizeMultiplier={1.1}>
             {formatPercent(getAccuracy({ solved: items.length, correct: score }))}
           </Text>

@@ -38,7 +38,7 @@ export function RoleSheet({ onClose }: Props): ReactElement {
       {isGoalNeeded ? (
         <>
           <Text variant="section" role="heading">
-            {t('setup.goal.title')}
+            {t('settings.goal.title')}
           </Text>
           <GoalPresetCards form={goalForm} />
           <GoalSteppers form={goalForm} />

@@ -24,7 +24,7 @@ export function CurriculumHero({ subjects }: Props): ReactElement {
   return (
     <HeroCard>
       <Row gap={SPACE.lg}>
-        <ProgressRing progress={donePercent / 100} size={84} strokeWidth={10} gradient={gradients.streak}>
+        <ProgressRing isOnHero progress={donePercent / 100} size={84} strokeWidth={10} gradient={gradients.streak}>
           <Text variant="value" color="onHero" maxFontSizeMultiplier={1}>
             {formatPercent(donePercent)}
           </Text>

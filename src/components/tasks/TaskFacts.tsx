@@ -11,6 +11,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { useToday } from '@/hooks/useToday';
 import { useTranslator } from '@/hooks/useTranslator';
 import { getProgressRatio } from '@/lib/goals';
+import { countDaysBetween } from '@/lib/local-date';
 import type { SubjectSummary, TopicSummary } from '@/lib/study-catalog';
 import type { TaskSummary } from '@/lib/tasks/task-status';
 import { formatDueLabel } from '@/services/tasks/due-label';
@@ -25,9 +26,14 @@ export function TaskFacts({ task, subject, topic }: Props): ReactElement {
   const translator = useTranslator();
   const { gradients } = useTheme();
   const styles = useStyles();
-  const dueLabel = formatDueLabel(translator, task, useToday());
+  const today = useToday();
   const { t, formatDate } = translator;
   const { dueDate, solvedCount: solved, targetQuestionCount: target } = task;
+  const remainingDayCount = task.status === 'open' && dueDate ? countDaysBetween(today, dueDate) : 0;
+  const dueLabel =
+    remainingDayCount > 1
+      ? t('tasks.due.upcoming', { count: remainingDayCount })
+      : formatDueLabel(translator, task, today);
 
   return (
     <>

@@ -10,6 +10,9 @@ import { applyOpacity, getSubjectColor } from '@/theme/themes';
 import { GradientFill } from './GradientFill';
 import { Text } from './Text';
 
+/** Excludes the last two subject colors, brown and gray, whose tints look disabled. */
+const TINT_COUNT = 10;
+
 type Props = {
   name: string;
   size?: number;
@@ -21,7 +24,7 @@ export function Avatar({ name, size = SIZES.touchTarget, isCurrentUser }: Props)
   const theme = useTheme();
   const { language } = useTranslator();
   const nameHash = Array.from(name).reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  const tint = applyOpacity(getSubjectColor(theme, nameHash % theme.subjectColors.length), 0.2);
+  const tint = applyOpacity(getSubjectColor(theme, nameHash % TINT_COUNT), theme.isDark ? 0.32 : 0.22);
 
   return (
     <View

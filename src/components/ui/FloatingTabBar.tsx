@@ -36,7 +36,7 @@ export function FloatingTabBar({ state, navigation, insets, tabs, accessory }: P
     >
       <LinearGradient
         colors={[applyOpacity(colors.background, 0), colors.background]}
-        locations={[0.1, 0.7]}
+        locations={[0, 0.36]}
         style={styles.backdrop}
       />
       {accessory}

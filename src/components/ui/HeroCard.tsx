@@ -39,7 +39,7 @@ const useStyles = createStylesHook(({ colors, gradients, isDark }) => ({
     width: 168,
     height: 168,
     borderRadius: RADII.pill,
-    backgroundColor: applyOpacity(colors.onHero, 0.13),
+    backgroundColor: applyOpacity(isDark ? colors.primary : colors.onHero, 0.13),
   },
   bottomCircle: {
     position: 'absolute',
@@ -48,6 +48,6 @@ const useStyles = createStylesHook(({ colors, gradients, isDark }) => ({
     width: 176,
     height: 176,
     borderRadius: RADII.pill,
-    backgroundColor: applyOpacity(colors.onHero, 0.08),
+    backgroundColor: applyOpacity(isDark ? colors.primary : colors.onHero, 0.08),
   },
 }));

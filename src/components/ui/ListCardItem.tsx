@@ -12,7 +12,7 @@ type Props = { isFirst: boolean; isLast: boolean; children: ReactNode };
 export function ListCardItem({ isFirst, isLast, children }: Props): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.item, isFirst && styles.first, isLast && styles.last]}>
+    <View style={[styles.item, isFirst ? styles.first : styles.following, isLast && styles.last]}>
       {!isFirst && <Divider />}
       {children}
     </View>
@@ -28,6 +28,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   first: { paddingTop: SPACE.xs, borderTopWidth: 1, borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
+  // Overlaps the previous item by 1 point, since FlashList's rounded offsets can leave a gap between items.
+  following: { marginTop: -1, paddingTop: 1 },
   last: {
     paddingBottom: SPACE.xs,
     borderBottomWidth: 1,

@@ -2,8 +2,10 @@ import { PortalProvider } from '@gorhom/portal';
 import { useCallback, useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ThemeContext } from '@/context/appearance-context';
 import { OverlayContext, SheetStackContext, type DialogOptions, type ToastOptions } from '@/context/overlay-context';
 import { useServices } from '@/hooks/useServices';
+import { THEMES } from '@/theme/themes';
 
 import { getCoveredViewProps } from './covered-view-props';
 import { Dialog } from './Dialog';
@@ -47,7 +49,8 @@ export function OverlayProvider({ children }: Props): ReactElement {
           </View>
         </PortalProvider>
       </SheetStackContext>
-      {toast && <Toast toast={toast} onClose={closeToast} />}
+      {/* The toast is dark in both themes, for contrast with the header controls that it overlaps. */}
+      <ThemeContext value={THEMES.neon}>{toast && <Toast toast={toast} onClose={closeToast} />}</ThemeContext>
       {dialog && <Dialog {...dialog} onClose={() => setDialog(null)} />}
     </OverlayContext>
   );

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ToastOptions } from '@/context/overlay-context';
 import { createStylesHook } from '@/hooks/useStyles';
 import { DURATIONS_MS, RADII, SIZES, SPACE } from '@/theme/metrics';
+import { applyOpacity } from '@/theme/themes';
 
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -66,8 +67,8 @@ const useStyles = createStylesHook(({ colors, shadows }) => ({
     paddingHorizontal: SPACE.lg,
     borderRadius: RADII.card,
     borderWidth: 1,
-    borderColor: colors.primary,
-    backgroundColor: colors.surface,
+    borderColor: applyOpacity(colors.primary, 0.55),
+    backgroundColor: colors.primaryContainer,
     boxShadow: shadows.floating,
   },
   message: { flexShrink: 1, paddingVertical: SPACE.sm },

@@ -13,7 +13,7 @@ export const ai = {
     possibleCauses: 'The reason is one of these:',
     unsupported: {
       title: 'The phone isn’t supported',
-      remedy: 'It takes an iPhone with Apple Intelligence and iOS 26 or later. Decks made on one sync to this phone.',
+      remedy: 'AI needs an iPhone with Apple Intelligence and iOS 26 or later. Decks made there sync to this phone.',
     },
     downloading: {
       title: 'The model is still downloading',

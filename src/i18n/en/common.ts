@@ -78,13 +78,13 @@ export const common = {
   },
   recovery: {
     crashTitle: 'Something went wrong',
-    crashMessage: 'This screen couldn’t open. Your study data is safe.',
+    crashMessage: 'This screen couldn’t open. Your data is safe.',
     readTitle: 'Couldn’t open your data',
     readMessage:
       'Nothing was changed or deleted. Try again; if it keeps happening, update Tane and restart your phone.',
     writeFailed: 'Couldn’t save to this phone. Free up some space and keep Tane open; it keeps trying.',
     notFoundTitle: 'This page doesn’t exist',
-    notFoundMessage: 'The link may be old, or what it pointed to was deleted.',
-    goHome: 'Go to the start',
+    notFoundMessage: 'The link may be out of date, or its content may have been deleted.',
+    goHome: 'Back to home',
   },
 };

@@ -13,7 +13,11 @@ export const decks = {
     message: 'Put what you want to remember on cards, and Tane brings each one back in time.',
   },
   missing: { title: 'This deck is gone', message: 'It may have been deleted on another device.' },
-  form: { title: 'Deck name', topicRequired: 'Choose a topic too, or clear this field.' },
+  form: {
+    title: 'Deck name',
+    titlePlaceholder: 'For example, Cell biology',
+    topicRequired: 'Choose a topic too, or clear this field.',
+  },
   deletion: {
     title: 'Delete “%{title}”?',
     message: 'Its cards are deleted too. Your quiz results stay.',
@@ -35,7 +39,9 @@ export const decks = {
     delete: 'Delete card',
     deleted: 'Card deleted',
     front: 'Front (question)',
+    frontPlaceholder: 'For example, the unit of force',
     back: 'Back (answer)',
+    backPlaceholder: 'For example, newton',
     saveAndAdd: 'Save and add another',
     new: 'New',
     due: 'Due',

@@ -1,11 +1,11 @@
 export const messages = {
   noThreads: {
     title: 'No conversations yet',
-    student: 'Link a coach to ask questions and hear back here.',
+    student: 'Link a coach to ask your questions here.',
     coach: 'Each student you add gets a conversation here.',
   },
   preview: { own: 'You: %{body}', draft: 'Draft: %{body}', failed: 'Not sent: %{body}', none: 'No messages yet' },
-  empty: { title: 'Say hello', message: 'Messages between the two of you show up here.' },
+  empty: { title: 'Say hello', message: 'Your conversation will show up here.' },
   closed: {
     title: 'This conversation is closed',
     message: 'You are no longer linked, so its messages can’t be read or sent.',

@@ -7,7 +7,7 @@ export const mockExams = {
   examCount: { one: '%{count} exam', other: '%{count} exams' },
   totalNet: 'Total net',
   emptyTitle: 'Watch your net grow',
-  emptyMessage: 'Enter correct and wrong for each test. Tane works out your net and shows how it changes.',
+  emptyMessage: 'Enter your correct and wrong answers. Tane works out your net and tracks it.',
   addFirst: 'Add your first mock exam',
   tests: {
     turkish: 'Turkish',

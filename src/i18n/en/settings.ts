@@ -6,7 +6,7 @@ export const settings = {
     hint: 'A new goal applies from today. Earlier days keep the goal they had.',
   },
   timer: { title: 'Timer', summary: '%{work} min focus · %{shortBreak} min break' },
-  coaches: { title: 'My coaches', summary: 'Add a coach with an invite code' },
+  coaches: { title: 'My coaches', summary: 'Invite a coach or manage access' },
   widgets: { title: 'Widgets', summary: 'Your progress on the Home Screen' },
   theme: { title: 'Theme', playful: 'Playful', neon: 'Neon' },
   reminder: {
@@ -52,7 +52,7 @@ export const settings = {
     title: 'Export',
     summary: 'CSV files for Excel or Sheets',
     language: 'File language',
-    languageHint: 'Pick the language of your Excel, so that the file opens in columns.',
+    languageHint: 'Choose the language your spreadsheet app uses, so that the file opens in columns.',
     rowCount: { one: '%{count} record', other: '%{count} records' },
     empty: 'Nothing to export yet',
     failed: 'Couldn’t share the file. Check your free space and try again.',

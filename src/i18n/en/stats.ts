@@ -29,7 +29,7 @@ export const stats = {
     sameDays: 'Same days last week: %{value}',
     wholeWeek: 'The week before: %{value}',
   },
-  goals: { title: 'The week’s goals', ratio: '%{value} / %{target}' },
+  goals: { title: 'Weekly goals', ratio: '%{value} / %{target}' },
   topics: {
     title: 'Topic accuracy',
     order: 'Weakest first',

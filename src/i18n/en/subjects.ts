@@ -8,7 +8,7 @@ export const subjects = {
   doneTopics: { one: '%{doneCount} of %{count} topic', other: '%{doneCount} of %{count} topics' },
   doneRatio: '%{doneCount} / %{topicCount}',
   inProgressCount: '%{count} in progress',
-  remaining: 'To finish',
+  remaining: 'Remaining',
   noTopics: 'No topics yet',
   empty: {
     title: 'No subjects yet',
@@ -16,7 +16,7 @@ export const subjects = {
     action: 'See the starter list',
     readOnlyMessage: 'Topic progress appears here once the student adds subjects.',
   },
-  missing: { title: 'This subject was deleted', message: 'Its minutes and questions still count in your stats.' },
+  missing: { title: 'This subject was deleted', message: 'Its minutes and questions stay in your stats.' },
   status: { not_started: 'Not started', in_progress: 'In progress', done: 'Done' },
   statusChoices: { not_started: 'Not started', in_progress: 'In progress', done: 'Done' },
   filters: {
@@ -35,7 +35,7 @@ export const subjects = {
   order: { title: 'Position', position: '%{position} of %{itemCount}', moveUp: 'Move up', moveDown: 'Move down' },
   form: {
     name: 'Subject name',
-    placeholder: 'Such as Mathematics',
+    placeholder: 'For example, Mathematics',
     color: 'Color',
     icon: 'Icon',
     duplicate: 'You already have a subject called “%{name}”.',
@@ -83,7 +83,7 @@ export const subjects = {
     markDone: 'Done: %{name}',
     status: 'Status',
     name: 'Topic name',
-    placeholder: 'Such as Functions',
+    placeholder: 'For example, Functions',
     nextPlaceholder: 'Next topic',
     addHint: 'Tap + after each one to add several in a row.',
     addedCount: { one: '%{count} topic added', other: '%{count} topics added' },

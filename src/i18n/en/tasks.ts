@@ -15,6 +15,7 @@ export const tasks = {
   groups: { overdue: 'Overdue', today: 'Today', upcoming: 'Upcoming', undated: 'No due date', done: 'Done' },
   due: {
     overdue: { one: 'Due yesterday', other: '%{count} days overdue' },
+    upcoming: 'In %{count} days',
     done: 'Done: %{day}',
   },
   form: {
@@ -35,6 +36,6 @@ export const tasks = {
     title: 'Plan your next step',
     message: 'Homework, a review or a question target: write it down, then tick it off.',
   },
-  allDone: { title: 'All done!', message: 'No task is waiting. Take a break, or plan the next one.' },
+  allDone: { title: 'All done!', message: 'No tasks are waiting. Take a break, or plan the next one.' },
   seeAll: 'See all (%{count})',
 };

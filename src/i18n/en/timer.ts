@@ -62,7 +62,7 @@ export const timer = {
     saved: { one: '%{count} minute saved', other: '%{count} minutes saved' },
     secondsSaved: { one: '%{count} second saved', other: '%{count} seconds saved' },
     completedInBackground: 'Finished while you were away: %{time}',
-    abandoned: 'The pause passed 2 hours, so the block ended. Your time still counts.',
+    abandoned: 'The block ended after a 2-hour pause. Your time still counts.',
     todayTotal: '%{duration} so far today',
     saveAndStart: { break: 'Save and start break', block: 'Save and start next block' },
     addNote: 'Add note',

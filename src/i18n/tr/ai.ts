@@ -5,7 +5,7 @@ export const ai: Translation<typeof english> = {
   title: 'Yapay zekâ araçları',
   shortcutHint: 'Bilgi kartları, mini testler ve özetler',
   shortcutHintWithoutModel: 'Bilgi kartı yaz ve tekrar et',
-  onDevice: 'Telefonundaki yapay zekâ yazar',
+  onDevice: 'Telefonundaki yapay zekâdan',
   privacy:
     'Yapay zekâya verdiğin notlar ile aldığın öneri ve özetler bu telefondan çıkmaz. Kaydettiğin desteler ve mini test sonuçları hesabınla eşitlenir.',
   failed: 'Oluşturulamadı, tekrar dene',

@@ -32,11 +32,11 @@ export const coach: Translation<typeof english> = {
     message: 'Öğrencinizin davet kodu yeterli.',
     action: 'Kodu gir',
     stepsTitle: 'Nasıl çalışır?',
-    create: { title: '1. Öğrenciniz kod oluşturur', message: 'Tane’de Bugün ekranını açıp “Koç ekle”ye dokunur.' },
+    create: { title: '1. Öğrenciniz kod oluşturur', message: 'Bugün ekranında “Koç ekle”ye dokunur.' },
     enter: { title: '2. Kodu buraya girersiniz', message: 'Kod 24 saat geçerli ve tek kullanımlıktır.' },
     follow: {
       title: '3. İlerlemesini izlersiniz',
-      message: 'Kime takip gerektiğini görür, görev verir, mesaj gönderirsiniz.',
+      message: 'Takip gereken öğrencileri görür, görev verir, mesaj gönderirsiniz.',
     },
   },
   link: {
@@ -62,7 +62,7 @@ export const coach: Translation<typeof english> = {
     section: 'Bölüm',
     sections: { stats: 'İstatistik', topics: 'Konu', exams: 'Deneme', tasks: 'Görev' },
     empty: {
-      stats: { title: 'Henüz çalışma kaydı yok', message: 'İlk görev veya kısa bir mesaj iyi bir başlangıç olur.' },
+      stats: { title: 'Henüz çalışma kaydı yok', message: 'Bir görevle veya mesajla başlayabilirsiniz.' },
       exams: { title: 'Henüz deneme yok', message: 'Öğrenci deneme ekledikçe netleri ve gidişatı burada görünür.' },
       tasks: { title: 'Henüz görev yok', message: 'Verdiğiniz görevler ve öğrencinin kendi görevleri burada görünür.' },
     },
@@ -127,7 +127,7 @@ export const coach: Translation<typeof english> = {
       other: 'Öğrenciler bu görevi artık görmez. Çözdükleri sorular silinmez.',
     },
     withdrawConfirm: { one: 'Görevi geri çek', other: '%{count} öğrenciden geri çek' },
-    withdrawUnfinished: 'Bitirmeyen %{count} kişiden',
+    withdrawUnfinished: 'Bitmeyenleri geri çek (%{count})',
     withdrawn: 'Görev geri çekildi',
     missing: 'Bu görev geri çekilmiş veya öğrenci artık listenizde değil.',
     noStudents: {

@@ -93,9 +93,9 @@ export const common: Translation<typeof english> = {
     readTitle: 'Veriler açılamadı',
     readMessage:
       'Hiçbir şey değişmedi ya da silinmedi. Sorun sürerse uygulamayı güncelleyip telefonu yeniden başlatmak işe yarayabilir.',
-    writeFailed: 'Telefona kaydedilemedi. Yer açmak gerekiyor; uygulama açık kaldıkça denemeye devam ediyoruz.',
+    writeFailed: 'Telefona kaydedilemedi. Yer açılması gerekiyor; Tane açık kaldıkça yeniden dener.',
     notFoundTitle: 'Böyle bir sayfa yok',
-    notFoundMessage: 'Bağlantı eski olabilir ya da içerik silinmiş olabilir.',
+    notFoundMessage: 'Bağlantı eskimiş ya da içerik silinmiş olabilir.',
     goHome: 'Ana sayfaya dön',
   },
 };

@@ -12,7 +12,7 @@ export const links: Translation<typeof english> = {
   invite: {
     title: 'Koçunla birlikte çalış',
     additionalTitle: 'Başka bir koç ekle',
-    message: 'Bir kod oluşturup koçuna ver. Kod 24 saat geçerli ve tek kullanımlık.',
+    message: 'Bir kod oluşturup koçuna ver. Kod 24\u00A0saat geçerli ve tek kullanımlık.',
     create: 'Davet kodu oluştur',
     codeTitle: 'Davet kodun',
     codeLabel: 'Davet kodu: %{code}',
@@ -34,7 +34,7 @@ export const links: Translation<typeof english> = {
     control: 'Kodu yalnızca tanıdığın birine ver. Koçu kaldırdığın anda erişimi biter.',
   },
   unlink: {
-    title: '%{name} kaldırılsın mı?',
+    title: '%{name} kaldırılsın\u00A0mı?',
     label: 'Kaldır: %{name}',
     removed: '%{name} kaldırıldı',
     student: {

@@ -10,7 +10,7 @@ export const mockExams: Translation<typeof english> = {
   examCount: '%{count} deneme',
   totalNet: 'Toplam net',
   emptyTitle: 'Netlerini takip et',
-  emptyMessage: 'Her testin doğru ve yanlışını gir. Tane netini hesaplar, nasıl değiştiğini gösterir.',
+  emptyMessage: 'Her testin doğru ve yanlışını gir. Netini Tane hesaplar, gidişatını gösterir.',
   addFirst: 'İlk denemeni ekle',
   tests: {
     turkish: 'Türkçe',

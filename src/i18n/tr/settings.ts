@@ -9,7 +9,7 @@ export const settings: Translation<typeof english> = {
     hint: 'Yeni hedef bugünden itibaren geçerli olur. Önceki günlerin hedefi değişmez.',
   },
   timer: { title: 'Sayaç', summary: '%{work} dk odak · %{shortBreak} dk mola' },
-  coaches: { title: 'Koçlarım', summary: 'Davet koduyla koç ekle' },
+  coaches: { title: 'Koçlarım', summary: 'Koç davet et, erişimi yönet' },
   widgets: { title: 'Widget’lar', summary: 'İlerlemeni Ana Ekran’da gör' },
   theme: { title: 'Tema', playful: 'Eğlenceli', neon: 'Neon' },
   reminder: {
@@ -23,14 +23,14 @@ export const settings: Translation<typeof english> = {
   notifications: {
     title: 'Bildirimler',
     granted: 'Açık',
-    undetermined: 'Henüz açılmadı. İzin vermek için dokun.',
-    denied: 'Kapalı; uyarılar yalnızca Tane açıkken görünür. Telefon ayarlarından açmak için dokun.',
+    undetermined: 'Henüz açılmadı. Buradan açılabilir.',
+    denied: 'Kapalı; uyarılar yalnızca Tane açıkken görünür. Telefon ayarlarından açılabilir.',
   },
   role: {
     title: 'Rol',
-    question: { student: 'Öğrenci olmak ister misiniz?', coach: 'Koç olmak ister misin?' },
+    question: { student: 'Öğrenciliğe geçilsin\u00A0mi?', coach: 'Koçluğa geçilsin\u00A0mi?' },
     switchTo: { student: 'Öğrenci hesabına geç', coach: 'Koç hesabına geç' },
-    hint: 'Çalışma verileri korunur; eski role yeniden dönülebilir.',
+    hint: 'Çalışma verileri korunur; eski role dönülebilir.',
     changed: { student: 'Öğrenci hesabına geçildi', coach: 'Koç hesabına geçildi' },
     hasLinks: {
       student: 'Hâlâ bir koçun var. Rolünü değiştirmek için önce koçlarını kaldır.',

@@ -19,7 +19,7 @@ export const subjects: Translation<typeof english> = {
     action: 'Hazır listeyi gör',
     readOnlyMessage: 'Öğrenci ders eklediğinde konu ilerlemesi burada görünür.',
   },
-  missing: { title: 'Bu ders silinmiş', message: 'Çalışma süresi ve soruları istatistiklerinde duruyor.' },
+  missing: { title: 'Bu ders silinmiş', message: 'Süresi ve soruları istatistiklerinde duruyor.' },
   status: { not_started: 'Başlanmadı', in_progress: 'Devam ediyor', done: 'Bitti' },
   statusChoices: { not_started: 'Başlamadım', in_progress: 'Çalışıyorum', done: 'Bitirdim' },
   filters: { all: 'Tümü', in_progress: 'Devam eden', needsWork: 'Eksik', done: 'Biten', not_started: 'Başlanmayan' },
@@ -74,7 +74,7 @@ export const subjects: Translation<typeof english> = {
   },
   topic: {
     add: 'Konu ekle',
-    rename: 'Adını değiştir',
+    rename: 'Yeniden adlandır',
     delete: 'Konuyu sil',
     addEntry: 'Soru ekle',
     markDone: 'Bitirdim: %{name}',
@@ -89,7 +89,7 @@ export const subjects: Translation<typeof english> = {
     emptyMessage: 'Konuları ekle; neyi bitirdiğini, nerede eksiğin olduğunu gör.',
   },
   deletion: {
-    title: '“%{name}” silinsin mi?',
+    title: '“%{name}” silinsin\u00A0mi?',
     subjects: {
       message:
         'Konuları da silinir. Çalışma süren, soruların ve günlük seri korunur; adı geçmişinde görünmeye devam eder.',
@@ -104,7 +104,7 @@ export const subjects: Translation<typeof english> = {
     title: 'Hazır konu listesi',
     hint: 'Dersleri ve konuları tek seferde ekle',
     track: 'Sınav',
-    import: '%{count} ders ekle',
+    import: '%{count} dersi ekle',
     noSelection: 'Ders seçilmedi',
     imported: 'Derslerine eklendi',
     question: { YKS: 'Hangi alandasın?', School: 'Hangi kademedesin?' },

@@ -17,7 +17,7 @@ export const sync: Translation<typeof english> = {
     },
     refused: {
       title: 'Bazı değişiklikler eşitlenemedi',
-      message: 'Yalnızca bu telefonda duruyorlar. Yeniden gönderilebilir ya da silinebilirler.',
+      message: 'Yalnızca bu telefonda kayıtlı. Yeniden gönderilebilir ya da silinebilir.',
     },
   },
   lastSync: 'Son eşitleme',

@@ -65,7 +65,7 @@ export const timer: Translation<typeof english> = {
     saved: '%{count} dakika kaydedildi',
     secondsSaved: '%{count} saniye kaydedildi',
     completedInBackground: 'Sen yokken tamamlandı: %{time}',
-    abandoned: 'Ara 2 saati geçtiği için tur sona erdi. Çalıştığın süre yine de sayılıyor.',
+    abandoned: 'Verdiğin ara 2 saati geçtiği için tur sona erdi. Çalıştığın süre yine de sayılıyor.',
     todayTotal: 'Bugün toplam %{duration}',
     saveAndStart: { break: 'Kaydet ve molaya geç', block: 'Kaydet ve yeni tura başla' },
     addNote: 'Not ekle',

@@ -41,7 +41,7 @@ export const widgets: Translation<typeof english> = {
     summaries: {
       SmallProgress: 'Bugünkü süre, soru ve seri.',
       MediumProgress: 'Sınava kalan günü de gösterir, tek dokunuşla tur başlatır.',
-      QuestionCounter: 'Uygulamayı açmadan son dersine doğru ve yanlış ekler.',
+      QuestionCounter: 'Uygulamayı açmadan son dersinin doğru ve yanlışlarını sayar.',
     },
     pin: 'Ana Ekran’a ekle: %{name}',
     pinUnavailable: 'Bu telefonda buradan eklenemiyor. Sayfadaki adımları izle.',
@@ -50,7 +50,7 @@ export const widgets: Translation<typeof english> = {
     timerTitle: 'Çalışan sayaç',
     timerSummary: 'Tur başlayınca kendiliğinden görünür, telefon kilitliyken de sayar.',
     stepsTitle: 'Nasıl eklenir?',
-    iosRequirement: 'Widget’lar ve kilit ekranı sayacı için iOS 17 veya sonrası gerekir.',
+    iosRequirement: 'Widget’lar ve kilit ekranı sayacı en az iOS 17 gerektirir.',
     steps: {
       ios: {
         home: {

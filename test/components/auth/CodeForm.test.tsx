@@ -36,6 +36,13 @@ test('verifies a code that autofill appends to a wrong one', async () => {
   expect(services.apiRequests.at(-1)?.body).toEqual({ email: 'ali@example.com', code: '654321' });
 });
 
+test('shows a countdown instead of the resend button during the cooldown', async () => {
+  await renderCodeForm();
+
+  expect(screen.getByText('New code in 30 s')).toBeOnTheScreen();
+  expect(screen.queryAllByRole('button', { name: /new code/i })).toHaveLength(0);
+});
+
 test('offers a new code after 30 seconds', async () => {
   const { advanceTime } = await renderCodeForm();
 

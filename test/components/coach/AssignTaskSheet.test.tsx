@@ -27,7 +27,7 @@ async function submitTask(title: string, buttonName = 'Assign') {
   await pressButton(buttonName);
 }
 
-test.each(['Needs attention 1', 'LGS (1)'])('assigns a task to the group %j', async (groupLabel) => {
+test.each(['Needs attention (1)', 'LGS (1)'])('assigns a task to the group %j', async (groupLabel) => {
   const postTasks = await openAssignSheet('/coach/tasks');
 
   await pressButton(groupLabel);

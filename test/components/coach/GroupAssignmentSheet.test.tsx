@@ -66,7 +66,7 @@ test("a recipient's row edits only that task", async () => {
 
 test.each([
   ['Withdraw from 2 students', [{ taskId: openTask.id }, { taskId: doneTask.id }]],
-  ['Only from the 1 not done', [{ taskId: openTask.id }]],
+  ['Withdraw unfinished (1)', [{ taskId: openTask.id }]],
 ])('%j withdraws those tasks in one request', async (buttonName, recipients) => {
   const postWithdrawal = jest.fn();
   await openGroupSheet({ 'POST /coach/task-withdrawals': postWithdrawal });

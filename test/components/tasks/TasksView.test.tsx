@@ -44,6 +44,14 @@ test("a coach's task can be completed but not edited", async () => {
   expect(selectOpenTasks(services.store.getState())).toEqual([]);
 });
 
+test("a coach's task shows the days until its due date", async () => {
+  const tasks = [{ ...TASK, createdBy: 'coach-1', coachName: 'Murat Aydın', dueDate: '2027-01-12' }];
+
+  await renderApp(`/student/tasks?taskId=${TASK.id}`, { records: { ...records, tasks } });
+
+  expect(await screen.findByText('In 4 days')).toBeOnTheScreen();
+});
+
 test("the play button on Today starts a block on the task's topic", async () => {
   const { services, getPathname } = await renderApp('/student/today', { records });
 

@@ -18,13 +18,22 @@ type Props = {
   size: number;
   strokeWidth: number;
   gradient: Gradient;
+  isOnHero?: boolean;
   /** The text alternative, which replaces the children for screen readers. Omit it if they say the same. */
   label?: string;
   children?: ReactNode;
 };
 
-export function ProgressRing({ progress, size, strokeWidth, gradient, label, children }: Props): ReactElement {
-  const { isDark } = useTheme();
+export function ProgressRing({
+  progress,
+  size,
+  strokeWidth,
+  gradient,
+  isOnHero,
+  label,
+  children,
+}: Props): ReactElement {
+  const { colors, isDark } = useTheme();
   const gradientId = useId();
   const animatedProgress = useAnimatedProgress(progress);
   const canvasSize = size + 2 * GLOW_MARGIN;
@@ -57,7 +66,7 @@ export function ProgressRing({ progress, size, strokeWidth, gradient, label, chi
             cy={center}
             r={radius}
             fill="none"
-            stroke={gradient[1]}
+            stroke={isOnHero ? colors.onHero : gradient[1]}
             strokeOpacity={0.15}
             strokeWidth={strokeWidth}
           />
