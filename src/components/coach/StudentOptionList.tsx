@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { Checkmark } from '@/components/ui/Checkmark';
+import { ChipRow } from '@/components/ui/ChipRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { QueryStatus } from '@/components/ui/QueryStatus';
 import { SearchField } from '@/components/ui/SearchField';
@@ -65,7 +66,7 @@ export function StudentOptionList({ optionRole, selectedIds, onPressStudent, ren
         ListHeaderComponent={
           <>
             <QueryStatus query={query} skeletonCardHeights={[76, 76, 76]} />
-            {visibleStudents.length > 0 && <View style={styles.shortcuts}>{renderShortcuts(visibleStudents)}</View>}
+            {visibleStudents.length > 0 && <ChipRow>{renderShortcuts(visibleStudents)}</ChipRow>}
           </>
         }
         ListEmptyComponent={query.data && <NoMatchingStudents />}
@@ -76,5 +77,4 @@ export function StudentOptionList({ optionRole, selectedIds, onPressStudent, ren
 
 const styles = StyleSheet.create({
   container: { flex: 1, gap: SPACE.sm },
-  shortcuts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.xs },
 });

@@ -39,7 +39,9 @@ export function StudentSummaryCard({ student }: Props): ReactElement {
         <View style={styles.content}>
           <Row style={!isNarrow && styles.summary}>
             <View style={styles.texts}>
-              <Text variant="button">{displayName}</Text>
+              <Text variant="button" numberOfLines={fontScale > 1 ? undefined : 2}>
+                {displayName}
+              </Text>
               {!isNarrow && <WeekFigureRow student={student} />}
             </View>
             <WeekSparkline dailyMinutes={week.dailyMinutes} />

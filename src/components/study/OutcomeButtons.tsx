@@ -14,8 +14,8 @@ import { applyOpacity } from '@/theme/themes';
 
 /** Correct is the widest because it is tapped most. */
 const BUTTONS = [
-  { outcome: 'correct', icon: 'checkmark-circle', color: 'success', flex: 1.3 },
-  { outcome: 'wrong', icon: 'close-circle', color: 'danger', flex: 1 },
+  { outcome: 'correct', icon: 'checkmark-circle', color: 'success', flex: 1.25 },
+  { outcome: 'wrong', icon: 'close-circle', color: 'danger', flex: 1.1 },
   { outcome: 'blank', icon: 'ellipse-outline', color: 'textSubdued', flex: 1 },
 ] as const;
 

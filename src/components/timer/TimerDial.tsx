@@ -15,11 +15,11 @@ import { getTimerAppearance } from '@/theme/timer-appearance';
 import { CountdownDigits } from './CountdownDigits';
 import { CountdownRing } from './CountdownRing';
 
-const MIN_RING_SIZE = 156;
+const MIN_DIAL_SIZE = 156;
 
 type Props = { size: number };
 
-/** Below `MIN_RING_SIZE` it omits the ring, so that a short screen shows the digits and the counter together. */
+/** Below `MIN_DIAL_SIZE` the digits sit beside a small ring, so that a short screen also shows the counter. */
 export function TimerDial({ size }: Props): ReactElement {
   const translator = useTranslator();
   const styles = useStyles();
@@ -30,10 +30,12 @@ export function TimerDial({ size }: Props): ReactElement {
   const isStatusEmphasized = state.phase ? state.phase.isPaused : state.pendingBreak !== null;
   const status = formatTimerStatus(translator, state, settings);
 
-  if (size < MIN_RING_SIZE) {
+  if (size < MIN_DIAL_SIZE) {
     return (
       <Row gap={SPACE.md}>
-        <Mascot pose={pose} size={64} />
+        <CountdownRing size={80}>
+          <Mascot pose={pose} size={56} />
+        </CountdownRing>
         <View>
           <CountdownDigits fontSize={52} color={color} />
           <Text variant="caption" color="textSubdued" isCentered maxFontSizeMultiplier={1.2}>

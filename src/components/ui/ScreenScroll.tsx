@@ -23,6 +23,8 @@ export function ScreenScroll({ children, isRefreshable, contentStyle, ref }: Pro
       bottomOffset={KEYBOARD_OFFSET}
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
+      // A hardware keyboard can scroll content without controls only if the scroll view takes focus.
+      tabIndex={0}
       refreshControl={isRefreshable ? refreshControl : undefined}
       contentContainerStyle={[styles.content, padding, contentStyle]}
     >

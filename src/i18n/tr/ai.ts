@@ -45,7 +45,7 @@ export const ai: Translation<typeof english> = {
     saved: '%{count} kart kaydedildi',
     skipped: '%{count} kart destede zaten vardı',
     discard: {
-      title: 'Bu kartlar silinsin mi?',
+      title: 'Bu kartlar silinsin\u00A0mi?',
       message: 'Henüz bir desteye kaydetmedin.',
       confirm: 'Kartları sil',
       cancel: 'Kartlara dön',
@@ -62,10 +62,10 @@ export const ai: Translation<typeof english> = {
     generating: 'Soruların hazırlanıyor…',
     questionNumber: '%{number}. soru',
     correct: 'Doğru bildin!',
-    incorrect: 'Bu kez olmadı. Doğru cevap: %{letter}',
+    incorrect: 'Bu kez olmadı. Doğru\u00A0cevap: %{letter}',
     next: 'Sonraki soru',
     discard: {
-      title: 'Testten çıkılsın mı?',
+      title: 'Testten çıkılsın\u00A0mı?',
       message: 'Yarım kalan test kaydedilmez.',
       confirm: 'Testten çık',
       cancel: 'Teste devam et',

@@ -39,7 +39,7 @@ export const auth: Translation<typeof english> = {
   },
   signOut: {
     action: 'Çıkış yap',
-    title: 'Çıkış yapılsın mı?',
+    title: 'Çıkış yapılsın\u00A0mı?',
     synced: 'Her şey eşitlendi. Veriler bu telefondan silinir, giriş yapınca geri gelir.',
     activeBlock: 'Sayaçtaki süre henüz kaydedilmedi. Kaybolmaması için önce sayacı bitir.',
     unsynced: '%{count} kayıt henüz eşitlenmedi. Şimdi çıkış yapılırsa kaybolur.',

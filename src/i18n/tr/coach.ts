@@ -121,13 +121,13 @@ export const coach: Translation<typeof english> = {
       other: 'Değişiklikler %{count} öğrenci için geçerli olur.',
     },
     withdraw: 'Geri çek',
-    withdrawTitle: 'Görev geri çekilsin mi?',
+    withdrawTitle: 'Görev geri çekilsin\u00A0mi?',
     withdrawMessage: {
       one: '%{name} bu görevi artık görmez. Çözdüğü sorular silinmez.',
       other: 'Öğrenciler bu görevi artık görmez. Çözdükleri sorular silinmez.',
     },
     withdrawConfirm: { one: 'Görevi geri çek', other: '%{count} öğrenciden geri çek' },
-    withdrawUnfinished: 'Bitmeyenleri geri çek (%{count})',
+    withdrawUnfinished: 'Bekleyenleri geri çek (%{count})',
     withdrawn: 'Görev geri çekildi',
     missing: 'Bu görev geri çekilmiş veya öğrenci artık listenizde değil.',
     noStudents: {

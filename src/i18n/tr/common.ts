@@ -67,14 +67,14 @@ export const common: Translation<typeof english> = {
   counts: { solved: 'Çözülen', correct: 'Doğru', wrong: 'Yanlış', blank: 'Boş', net: 'Net', accuracy: 'Başarı' },
   validation: {
     required: 'Bu alan boş bırakılamaz.',
-    tooLong: 'En fazla %{max} karakter olabilir. Şu an %{length}.',
+    tooLong: 'En fazla %{max} karakter olabilir. Şu\u00A0an\u00A0%{length}.',
     wholeNumber: '20 gibi bir tam sayı olmalı.',
     range: '%{min} ile %{max} arasında bir sayı olmalı.',
     correctExceedsSolved: 'Doğru sayısı çözülen soru sayısını geçemez.',
     blankExceedsRest: 'Doğru ve boş toplamı çözülen soru sayısını geçemez.',
   },
   discard: {
-    title: 'Değişiklikler silinsin mi?',
+    title: 'Değişiklikler silinsin\u00A0mi?',
     message: 'Girilen bilgiler henüz kaydedilmedi.',
     confirm: 'Kaydetmeden çık',
     cancel: 'Düzenlemeye dön',
@@ -82,7 +82,7 @@ export const common: Translation<typeof english> = {
   errors: {
     title: 'Bir sorun çıktı',
     offlineTitle: 'Çevrimdışı',
-    offline: 'Sunucuya ulaşılamıyor. İnternet bağlantısı kesilmiş olabilir.',
+    offline: 'Bağlantı kurulamadı. İnternet açık\u00A0mı?',
     rateLimited: 'Çok fazla deneme yapıldı. Birkaç dakika sonra yeniden denenebilir.',
     signInAgain: 'Devam etmek için yeniden giriş yapmak gerekiyor.',
     unknown: 'Bizim tarafta bir sorun çıktı. Birazdan yeniden denenebilir.',

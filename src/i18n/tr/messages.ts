@@ -19,5 +19,5 @@ export const messages: Translation<typeof english> = {
   openStudent: 'Öğrencinin ilerlemesi',
   resend: 'Tekrar gönder',
   olderFailed: 'Eski mesajlar yüklenemedi.',
-  discard: { title: 'Mesaj silinsin mi?', message: 'Bu mesaj henüz gönderilmedi.' },
+  discard: { title: 'Mesaj silinsin\u00A0mi?', message: 'Bu mesaj henüz gönderilmedi.' },
 };

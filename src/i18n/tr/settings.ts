@@ -40,7 +40,7 @@ export const settings: Translation<typeof english> = {
   deletion: {
     title: 'Hesabı sil',
     summary: 'Hesap ve tüm veriler kalıcı olarak silinir',
-    heading: 'Hesap silinsin mi?',
+    heading: 'Hesap silinsin\u00A0mi?',
     consequences: {
       student:
         'Çalışma geçmişin, derslerin, görevlerin, bilgi kartların ve mesajların Tane’den ve tüm cihazlarından silinir. Koçlarının erişimi sona erer.',

@@ -28,7 +28,7 @@ export const sync: Translation<typeof english> = {
     retryAll: 'Tümünü dene',
     deleted: 'silindi',
     discard: 'Değişikliği sil',
-    discardTitle: 'Bu değişiklik silinsin mi?',
+    discardTitle: 'Bu değişiklik silinsin\u00A0mi?',
     discardMessage: 'Değişiklik bu telefondan kaldırılır. Hesapta eski bir hâli varsa o geri gelir.',
   },
   reasons: {

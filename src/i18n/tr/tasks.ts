@@ -28,7 +28,7 @@ export const tasks: Translation<typeof english> = {
     notePlaceholder: 'Kaynak, sayfa, test numarası…',
   },
   coachTask: {
-    title: 'Koçunun verdiği görev',
+    title: 'Koçundan bir görev',
     explanation: 'Bu görevi yalnızca %{name} değiştirebilir veya geri çekebilir.',
   },
   empty: {
