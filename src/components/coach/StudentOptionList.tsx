@@ -63,6 +63,8 @@ export function StudentOptionList({ optionRole, selectedIds, onPressStudent, ren
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         showsVerticalScrollIndicator={false}
+        style={styles.list}
+        contentContainerStyle={styles.listContent}
         ListHeaderComponent={
           <>
             <QueryStatus query={query} skeletonCardHeights={[76, 76, 76]} />
@@ -77,4 +79,7 @@ export function StudentOptionList({ optionRole, selectedIds, onPressStudent, ren
 
 const styles = StyleSheet.create({
   container: { flex: 1, gap: SPACE.sm },
+  // Includes the width by which `ChipRow` extends past its parent, so that the list does not clip it.
+  list: { marginHorizontal: -SPACE.lg },
+  listContent: { paddingHorizontal: SPACE.lg },
 });

@@ -33,8 +33,8 @@ export function TimerDial({ size }: Props): ReactElement {
   if (size < MIN_DIAL_SIZE) {
     return (
       <Row gap={SPACE.md}>
-        <CountdownRing size={80}>
-          <Mascot pose={pose} size={56} />
+        <CountdownRing size={70}>
+          <Mascot pose={pose} size={50} />
         </CountdownRing>
         <View>
           <CountdownDigits fontSize={52} color={color} />
