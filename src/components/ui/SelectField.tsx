@@ -1,16 +1,14 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { createStylesHook } from '@/hooks/useStyles';
 import { useTranslator } from '@/hooks/useTranslator';
-import { RADII, SIZES, SPACE } from '@/theme/metrics';
+import { SIZES, SPACE } from '@/theme/metrics';
 import type { ThemeColor } from '@/theme/themes';
 
-import { FieldError } from './FieldError';
+import { FieldFrame } from './FieldFrame';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { IconTile } from './IconTile';
-import { Row } from './Row';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -39,51 +37,36 @@ export function SelectField({
   errorMessage,
 }: Props): ReactElement {
   const { t } = useTranslator();
-  const styles = useStyles();
   const isClearable = onClear !== undefined && valueText !== null;
 
   return (
-    <View style={styles.field}>
-      <Text variant="caption" color="textSubdued" aria-hidden>
-        {label}
-      </Text>
-      <Row gap={0} style={[styles.frame, errorMessage !== undefined && styles.invalid]}>
-        <Touchable aria-label={`${label}: ${valueText ?? placeholder}`} onPress={() => onPress()} style={styles.button}>
-          <IconTile icon={icon} color={iconColor} />
-          <Text
-            variant={valueText === null ? 'body' : 'label'}
-            color={valueText === null ? 'textSubdued' : 'text'}
-            numberOfLines={2}
-            style={styles.value}
-          >
-            {valueText ?? placeholder}
-          </Text>
-          {!isClearable && <Icon name="chevron-down" size={18} color="textSubdued" />}
-        </Touchable>
-        {isClearable && (
-          <IconButton
-            icon="close-circle"
-            variant="plain"
-            color="textSubdued"
-            label={`${t('common.clear')}: ${label}`}
-            onPress={onClear}
-          />
-        )}
-      </Row>
-      <FieldError message={errorMessage} />
-    </View>
+    <FieldFrame label={label} errorMessage={errorMessage}>
+      <Touchable aria-label={`${label}: ${valueText ?? placeholder}`} onPress={() => onPress()} style={styles.button}>
+        <IconTile icon={icon} color={iconColor} />
+        <Text
+          variant={valueText === null ? 'body' : 'label'}
+          color={valueText === null ? 'textSubdued' : 'text'}
+          numberOfLines={2}
+          style={styles.value}
+        >
+          {valueText ?? placeholder}
+        </Text>
+        {!isClearable && <Icon name="chevron-down" size={18} color="textSubdued" />}
+      </Touchable>
+      {isClearable && (
+        <IconButton
+          icon="close-circle"
+          variant="plain"
+          color="textSubdued"
+          label={`${t('common.clear')}: ${label}`}
+          onPress={onClear}
+        />
+      )}
+    </FieldFrame>
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
-  field: { gap: 6 },
-  frame: {
-    borderRadius: RADII.control,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surfaceInset,
-  },
-  invalid: { borderColor: colors.danger },
+const styles = StyleSheet.create({
   button: {
     flex: 1,
     minHeight: SIZES.control - 2,
@@ -94,4 +77,4 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingRight: SPACE.md,
   },
   value: { flex: 1 },
-}));
+});

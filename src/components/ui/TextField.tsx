@@ -1,15 +1,13 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { View, type TextInputProps } from 'react-native';
+import type { TextInputProps } from 'react-native';
 
 import { createStylesHook } from '@/hooks/useStyles';
-import { RADII, SIZES, SPACE } from '@/theme/metrics';
+import { SIZES, SPACE } from '@/theme/metrics';
 
 import { BareTextInput, type InputRef } from './BareTextInput';
-import { FieldError } from './FieldError';
+import { FieldFrame } from './FieldFrame';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
-import { Row } from './Row';
-import { Text } from './Text';
 
 export type TextFieldProps = Omit<TextInputProps, 'onFocus' | 'onBlur'> & {
   label: string;
@@ -34,39 +32,27 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
 
   return (
-    <View style={styles.field}>
-      {!isLabelHidden && (
-        <Text variant="caption" color="textSubdued" aria-hidden>
-          {label}
-        </Text>
-      )}
-      <Row gap={0} style={[styles.frame, isFocused && styles.focused, errorMessage !== undefined && styles.invalid]}>
-        {icon && <IconTile icon={icon} />}
-        <BareTextInput
-          {...inputProps}
-          aria-label={label}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
-          style={[styles.input, inputProps.multiline && styles.multiline, style]}
-        />
-        {trailing}
-      </Row>
-      <FieldError message={errorMessage} />
-    </View>
+    <FieldFrame
+      label={isLabelHidden ? undefined : label}
+      errorMessage={errorMessage}
+      style={[styles.frame, isFocused && styles.focused]}
+    >
+      {icon && <IconTile icon={icon} />}
+      <BareTextInput
+        {...inputProps}
+        aria-label={label}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={[styles.input, inputProps.multiline && styles.multiline, style]}
+      />
+      {trailing}
+    </FieldFrame>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  field: { gap: 6 },
-  frame: {
-    paddingHorizontal: 5,
-    borderRadius: RADII.control,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surfaceInset,
-  },
+  frame: { paddingHorizontal: 5 },
   focused: { borderColor: colors.primary },
-  invalid: { borderColor: colors.danger },
   input: { flex: 1, minHeight: SIZES.control - 2, paddingHorizontal: SPACE.md },
   multiline: { minHeight: 88, paddingVertical: SPACE.md, textAlignVertical: 'top' },
 }));
