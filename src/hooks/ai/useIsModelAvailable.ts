@@ -1,11 +1,7 @@
-import { focusManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
+import { subscribeToForeground } from '@/hooks/subscribe-to-foreground';
 import { useServices } from '@/hooks/useServices';
-
-function subscribeToForeground(listener: () => void): () => void {
-  return focusManager.subscribe(listener);
-}
 
 /** Checks again on each return to the foreground, since the model is switched on in the system settings. */
 export function useIsModelAvailable(): boolean {

@@ -1,6 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 
+import { subscribeToForeground } from '@/hooks/subscribe-to-foreground';
 import { useAccountState } from '@/hooks/useAccountState';
 import { useLocalValue } from '@/hooks/useLocalValue';
 import { useServices } from '@/hooks/useServices';
@@ -12,10 +13,6 @@ import { selectEndedBlock } from '@/services/timer/timer-selectors';
 const CELEBRATION_DURATION_MS = 3200;
 
 const LAST_CELEBRATED_DATE: LocalValue<LocalDate | null> = { name: 'lastCelebratedDate', initialValue: null };
-
-function subscribeToForeground(listener: () => void): () => void {
-  return focusManager.subscribe(listener);
-}
 
 /** Returns true for a few seconds once a day, when `isGoalMet` holds and the user can see the screen. */
 export function useGoalCelebration(isGoalMet: boolean): boolean {
