@@ -83,8 +83,8 @@ export function upsertRows(table: Table, rows: readonly Row[], capacity: number)
 
 /** Returns a copy of only the partition that changes when the row `id` is removed. */
 export function omitRow(table: Table, id: string): Table {
-  const changedEntries = Object.entries(table)
-    .filter(([, partition]) => Object.hasOwn(partition, id))
-    .map(([key, { [id]: _removedRow, ...remainingRows }]) => [key, remainingRows] as const);
-  return Object.fromEntries(changedEntries);
+  const key = findPartitionKey(table, id);
+  if (key === undefined) return {};
+  const { [id]: _removedRow, ...remainingRows } = table[key] ?? {};
+  return { [key]: remainingRows };
 }
